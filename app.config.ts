@@ -1,0 +1,38 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const NAVY = '#0D1527';
+const APP_ID = 'app.brimlog';
+
+const config: ExpoConfig = {
+  name: 'Brimlog',
+  slug: 'brimlog',
+  scheme: 'brimlog',
+  version,
+  icon: `${__dirname}/assets/icon.png`,
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: `${__dirname}/assets/mark.png`, backgroundColor: NAVY },
+    // Libraries ask for these on our behalf, and Brimlog uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  web: { favicon: `${__dirname}/assets/icon.png` },
+  plugins: [
+    'expo-sqlite',
+    'expo-localization',
+    '@react-native-community/datetimepicker',
+    ['expo-splash-screen', { image: `${__dirname}/assets/mark.png`, imageWidth: 200, backgroundColor: NAVY }],
+  ],
+};
+
+export default config;

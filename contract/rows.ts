@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { LIMITS } from './limits';
+
+export const DISTANCE_UNITS = ['km', 'mi'] as const;
+export const VOLUME_UNITS = ['L', 'gal', 'ukGal'] as const;
+export const FUEL_TYPES = ['gasoline', 'diesel', 'hybrid', 'lpg', 'other'] as const;
+export const GRADES = ['regular', 'mid', 'premium', 'diesel', 'other'] as const;
+
+export type DistanceUnit = (typeof DISTANCE_UNITS)[number];
+export type VolumeUnit = (typeof VOLUME_UNITS)[number];
+export type FuelType = (typeof FUEL_TYPES)[number];
+export type Grade = (typeof GRADES)[number];
+
+export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
+
+// The limits are in the units that people type. Rows hold km and liters, so they leave room for miles and gallons.
+const kilometers = z
+  .number()
+  .min(0)
+  .max(LIMITS.odometer * 2);
+const liters = z
+  .number()
+  .positive()
+  .max(LIMITS.maxQuantity * 5);
+
+const minorUnits = z.int().min(0).max(LIMITS.money);
+const shortText = z.string().max(LIMITS.shortText);
+const longText = z.string().max(LIMITS.notes);
+const day = z.iso.date();
+
+export const vehicleSchema = z.object({
+  name: z.string().min(1).max(LIMITS.vehicleName),
+  make: shortText.nullable(),
+  model: shortText.nullable(),
+  year: z.int().min(LIMITS.firstYear).max(LIMITS.lastYear).nullable(),
+  fuelType: z.enum(FUEL_TYPES),
+  tankLiters: liters.nullable(),
+  startOdometerKm: kilometers.nullable(),
+  status: z.enum(['active', 'archived']),
+  distanceUnit: z.enum(DISTANCE_UNITS),
+  currency: currencySchema,
+  plate: shortText.nullable(),
+  vin: shortText.nullable(),
+  boughtOn: day.nullable(),
+  boughtPrice: minorUnits.nullable(),
+  soldOn: day.nullable(),
+  soldPrice: minorUnits.nullable(),
+  createdAt: z.int().min(0),
+});
+
+export const fillUpSchema = z.object({
+  /** The clock at the pump with its UTC offset, so that the date never moves with the reader's time zone. */
+  at: z.iso.datetime({ offset: true, precision: 0 }),
+  odometerKm: kilometers.nullable(),
+  liters,
+  /** The unit that the quantity was typed in, and that `pricePerUnit` is for. */
+  quantityUnit: z.enum(VOLUME_UNITS),
+  totalCost: minorUnits,
+  /** In major units, since pumps price fuel in fractions of a cent. */
+  pricePerUnit: z.number().min(0),
+  grade: z.enum(GRADES),
+  stationName: shortText.nullable(),
+  lat: z.number().min(-90).max(90).nullable(),
+  lng: z.number().min(-180).max(180).nullable(),
+  tags: z.array(z.string().min(1).max(LIMITS.tag)).max(LIMITS.tags),
+  notes: longText.nullable(),
+  filledTank: z.boolean(),
+  missedPrevious: z.boolean(),
+  source: z.enum(['manual', 'scan', 'import']),
+});
+
+export type VehicleData = z.infer<typeof vehicleSchema>;
+export type FillUpData = z.infer<typeof fillUpSchema>;
+
+export const DATA_SCHEMAS = { vehicle: vehicleSchema, fillUp: fillUpSchema };
+
+export type RowKind = keyof typeof DATA_SCHEMAS;

@@ -1,0 +1,3 @@
+const { getConfig } = require('expo/config');
+
+module.exports = getConfig(`${__dirname}/..`, { skipPlugins: true }).exp;

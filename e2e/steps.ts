@@ -1,0 +1,48 @@
+import type { Page } from '@playwright/test';
+import type {} from '../dev/browserTools';
+
+export function button(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function tap(page: Page, name: string | RegExp) {
+  return button(page, name).click();
+}
+
+export async function enter(page: Page, texts: Record<string, string>) {
+  for (const [name, text] of Object.entries(texts)) await page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+/** Leaves the page on an empty Vehicles screen, in kilometers and liters. */
+export async function onboard(page: Page) {
+  await page.goto('/');
+  await tap(page, 'Continue');
+  for (const name of ['Kilometers', 'Liters', 'L/100 km']) await page.getByRole('radio', { name }).click();
+  await tap(page, 'Start logging');
+}
+
+export async function openDemoGarage(page: Page) {
+  await page.goto('/');
+  await button(page, 'Continue').waitFor();
+  await page.evaluate(() => brimlogDev.seedDemo());
+  await page.goto('/');
+}
+
+export async function addVehicle(page: Page, name: string) {
+  await tap(page, 'Add vehicle');
+  await enter(page, { Name: name });
+  await tap(page, 'Save vehicle');
+}
+
+export function vehicleCard(page: Page, name = 'Civic') {
+  return button(page, new RegExp(`^${name}, odometer`));
+}
+
+/** From Vehicles and back to it. */
+export async function logFillUp(page: Page, odometer: string, quantity: string) {
+  await tap(page, 'Add fill-up to Civic');
+  await enter(page, { Odometer: odometer, Quantity: quantity, Total: '60' });
+  await tap(page, 'Save fill-up');
+  await button(page, 'Add fill-up').waitFor();
+  await tap(page, 'Back');
+}

@@ -1,0 +1,4 @@
+import { phoneServices } from '@/services/phoneServices';
+import { registerApp } from './App';
+
+registerApp(phoneServices());

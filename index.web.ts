@@ -1,0 +1,4 @@
+import { desktopServices } from '@/services/desktopServices';
+import { registerApp } from './App';
+
+registerApp(desktopServices());

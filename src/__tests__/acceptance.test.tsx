@@ -1,0 +1,57 @@
+import { screen } from '@testing-library/react-native';
+import { aFillUp } from '@test/builders';
+import { enter, logFillUp, openVehicle, tap } from '@test/driver';
+import { renderApp } from '@test/renderApp';
+
+test('1. Fresh install: onboarding leads to an empty Vehicles screen', async () => {
+  await renderApp({ isFreshInstall: true });
+
+  await tap('Continue');
+  await tap('Start logging');
+
+  expect(await screen.findByText('Add your first vehicle')).toBeOnTheScreen();
+});
+
+test('3. Price calculation: 40 L for 60.00 is 1.500 a liter', async () => {
+  await renderApp();
+
+  await tap('Add fill-up to Civic');
+  await enter({ Quantity: '40', Total: '60.00' });
+
+  expect(screen.getByLabelText('Price / L')).toHaveDisplayValue('1.500');
+});
+
+test('4. Economy: 40 L between full tanks 500 km apart is 8.0 L/100 km', async () => {
+  await renderApp();
+  await openVehicle();
+
+  await logFillUp('1000', '35');
+  await logFillUp('1500', '40');
+
+  expect(await screen.findByRole('button', { name: /1,500 km, 8\.0 L\/100 km/ })).toBeOnTheScreen();
+});
+
+test('5. Partial fills: they count toward the next full tank', async () => {
+  await renderApp();
+  await openVehicle();
+
+  await logFillUp('1000', '35');
+  await logFillUp('1200', '20', { isPartial: true });
+  await logFillUp('1500', '20');
+
+  expect(await screen.findByRole('button', { name: /1,500 km, 8\.0 L\/100 km/ })).toBeOnTheScreen();
+});
+
+test('6. Odometer check: a lower reading is saved only once confirmed', async () => {
+  const { stored } = await renderApp({ fillUps: [aFillUp({ odometerKm: 1500 })] });
+
+  await tap('Add fill-up to Civic');
+  await enter({ Odometer: '1400', Quantity: '40', Total: '60' });
+  expect(screen.getByRole('alert')).toHaveTextContent('This is lower than the previous reading, 1,500 km.');
+
+  await tap('Save fill-up');
+  expect(await stored.fillUps()).toHaveLength(1);
+
+  await tap('Save anyway');
+  expect(await stored.fillUps()).toHaveLength(2);
+});

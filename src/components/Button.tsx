@@ -1,0 +1,56 @@
+import { ActivityIndicator } from 'react-native';
+import { RADIUS, SPACE } from '@/theme/scale';
+import { themedStyles, useTheme } from '@/theme/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const LABEL_COLORS = { main: 'ink', outline: 'accentText', danger: 'bad', plain: 'accentText' } as const;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => unknown;
+  preset?: keyof typeof LABEL_COLORS;
+  icon?: string;
+  isBusy?: boolean;
+  disabled?: boolean;
+}
+
+export function Button({ label, onPress, preset = 'main', icon, isBusy = false, disabled = false }: ButtonProps) {
+  const styles = useStyles();
+  const { palette } = useTheme();
+  const color = LABEL_COLORS[preset];
+
+  return (
+    <Touchable
+      label={label}
+      onPress={onPress}
+      disabled={disabled || isBusy}
+      aria-busy={isBusy}
+      style={[styles.button, styles[preset]]}
+    >
+      {isBusy && <ActivityIndicator color={palette[color]} aria-hidden />}
+      {icon && !isBusy && <Icon name={icon} size={14} color={color} />}
+      <AppText preset={preset === 'main' ? 'action' : 'strong'} color={color} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.button,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+  main: { minHeight: 52, backgroundColor: palette.accent },
+  outline: { minHeight: 48, borderWidth: 1, borderColor: palette.outline },
+  danger: { minHeight: 48, borderWidth: 1, borderColor: palette.bad },
+  plain: { paddingHorizontal: SPACE.md },
+}));

@@ -1,0 +1,50 @@
+import { StyleSheet } from 'react-native';
+import { SPACE } from '@/theme/scale';
+import { AppText } from './AppText';
+import { Badge, type BadgeProps } from './Badge';
+import { CardButton } from './Card';
+import { Row } from './Stack';
+
+interface LogRowProps {
+  title: string;
+  subtitle: string | null;
+  cost: string;
+  details: string;
+  figure?: string;
+  badges: BadgeProps[];
+  onPress: () => void;
+}
+
+/** One log in a list: what and how much on the first line, the details on the second. */
+export function LogRow({ title, subtitle, cost, details, figure, badges, onPress }: LogRowProps) {
+  const spoken = [title, subtitle, cost, details, figure, ...badges.map((badge) => badge.label)];
+  return (
+    <CardButton label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={styles.card}>
+      <Row spread>
+        <AppText preset="strong" numberOfLines={1} style={styles.stretchy}>
+          {title}
+          {subtitle ? <AppText preset="detail" color="muted">{` · ${subtitle}`}</AppText> : null}
+        </AppText>
+        <AppText preset="figure">{cost}</AppText>
+      </Row>
+      <Row wrap gap="xs">
+        <AppText preset="detail" color="muted" numberOfLines={2} style={styles.stretchy}>
+          {details}
+        </AppText>
+        {figure && (
+          <AppText preset="label" color="accentText">
+            {figure}
+          </AppText>
+        )}
+        {badges.map((badge) => (
+          <Badge key={badge.label} {...badge} />
+        ))}
+      </Row>
+    </CardButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.xs, padding: SPACE.md },
+  stretchy: { flexGrow: 1, flexShrink: 1 },
+});

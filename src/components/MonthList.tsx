@@ -1,0 +1,63 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { monthOf } from '@/domain/time/calendar';
+import { formatMonth } from '@/i18n/format';
+import { centered, SPACE } from '@/theme/scale';
+import { AppText } from './AppText';
+import { FLOATING_BUTTON_ROOM } from './DiscButton';
+import { Column } from './Stack';
+
+interface MonthListProps<Item> {
+  /** Oldest first, as histories are kept. */
+  items: Item[];
+  idOf: (item: Item) => string;
+  dayOf: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  header: ReactElement;
+}
+
+// A row that was just saved belongs in view at the top, not scrolled away to hold the old first row in place.
+const LET_ROWS_MOVE = { disabled: true };
+
+/** A virtualised list of logs, newest first under a heading for each month. */
+export function MonthList<Item>({ items, idOf, dayOf, renderItem, header }: MonthListProps<Item>) {
+  const newestFirst = useMemo(() => [...items].reverse(), [items]);
+
+  function renderRow({ item, index }: { item: Item; index: number }) {
+    const month = monthOf(dayOf(item));
+    const above = newestFirst[index - 1];
+    const startsMonth = !above || monthOf(dayOf(above)) !== month;
+    return (
+      <View style={[styles.column, styles.row]}>
+        {startsMonth && (
+          <AppText preset="overline" color="muted" role="heading" style={styles.month}>
+            {formatMonth(month)}
+          </AppText>
+        )}
+        {renderItem(item)}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={newestFirst}
+      keyExtractor={idOf}
+      renderItem={renderRow}
+      ListHeaderComponent={<Column style={[styles.column, styles.header]}>{header}</Column>}
+      maintainVisibleContentPosition={LET_ROWS_MOVE}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: FLOATING_BUTTON_ROOM },
+  column: { ...centered('list'), paddingHorizontal: SPACE.lg },
+  header: { paddingTop: SPACE.lg },
+  row: { paddingTop: SPACE.sm },
+  month: { paddingVertical: SPACE.sm },
+});

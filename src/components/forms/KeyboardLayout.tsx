@@ -1,0 +1,38 @@
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView, KeyboardToolbar } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACE } from '@/theme/scale';
+
+export { KeyboardProvider } from 'react-native-keyboard-controller';
+
+const TOOLBAR_HEIGHT = 42;
+
+export type KeyboardLayoutProps = PropsWithChildren<{ footer: ReactNode; contentStyle: StyleProp<ViewStyle> }>;
+
+/** Keeps the focused field and the footer above the keyboard. The toolbar gives decimal keypads their Next key. */
+export function KeyboardLayout({ footer, contentStyle, children }: KeyboardLayoutProps) {
+  // The page already ends this far above the screen's edge, where the keyboard starts.
+  const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={TOOLBAR_HEIGHT + footerHeight + SPACE.xxl}
+        extraKeyboardSpace={TOOLBAR_HEIGHT}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={contentStyle}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: bottom - TOOLBAR_HEIGHT }}
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      >
+        {footer}
+      </KeyboardStickyView>
+      <KeyboardToolbar offset={{ closed: bottom, opened: bottom }} />
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import { ScrollView } from 'react-native';
+import type { KeyboardLayoutProps } from './KeyboardLayout';
+
+export { Fragment as KeyboardProvider } from 'react';
+
+/** A browser keeps the focused field in view by itself. */
+export function KeyboardLayout({ footer, contentStyle, children }: KeyboardLayoutProps) {
+  return (
+    <>
+      <ScrollView contentContainerStyle={contentStyle}>{children}</ScrollView>
+      {footer}
+    </>
+  );
+}

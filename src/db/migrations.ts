@@ -1,0 +1,34 @@
+import type { Sql } from './database';
+
+/** Applied in order. SQLite's `user_version` counts how many a database has had. */
+const MIGRATIONS = [
+  `
+  CREATE TABLE log_rows (
+    vehicle_id TEXT NOT NULL,
+    id TEXT NOT NULL,
+    kind TEXT NOT NULL CHECK (kind IN ('vehicle', 'fillUp', 'record')),
+    updated_at INTEGER NOT NULL,
+    pending INTEGER NOT NULL,
+    deleted INTEGER NOT NULL,
+    data TEXT,
+    PRIMARY KEY (vehicle_id, id),
+    CHECK (deleted = (data IS NULL))
+  );
+  CREATE INDEX live_log_rows ON log_rows (kind, vehicle_id) WHERE NOT deleted;
+
+  CREATE TABLE settings (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    data TEXT NOT NULL
+  );
+  `,
+];
+
+export async function migrate(sql: Sql): Promise<void> {
+  const [version] = await sql.query<{ user_version: number }>('PRAGMA user_version');
+  const applied = version?.user_version ?? 0;
+  if (applied > MIGRATIONS.length) throw new Error('The database was written by a newer Brimlog.');
+  if (applied === MIGRATIONS.length) return;
+
+  for (const migration of MIGRATIONS.slice(applied)) await sql.script(migration);
+  await sql.script(`PRAGMA user_version = ${MIGRATIONS.length}`);
+}

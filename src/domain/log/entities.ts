@@ -1,0 +1,13 @@
+import type { FillUpData, VehicleData } from '@contract/rows';
+
+export interface Vehicle extends VehicleData {
+  id: string;
+}
+
+/** What everything logged against a vehicle has. */
+export interface Log {
+  id: string;
+  vehicleId: string;
+}
+
+export type FillUp = Log & FillUpData;

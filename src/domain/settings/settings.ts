@@ -1,0 +1,34 @@
+import countryToCurrency from 'country-to-currency';
+import { z } from 'zod';
+import { isCurrency } from '@/domain/money/money';
+import { ECONOMY_UNITS } from '@/domain/units/units';
+import { currencySchema, DISTANCE_UNITS, VOLUME_UNITS } from '@contract/rows';
+
+export const settingsSchema = z.object({
+  distanceUnit: z.enum(DISTANCE_UNITS),
+  volumeUnit: z.enum(VOLUME_UNITS),
+  economyUnit: z.enum(ECONOMY_UNITS),
+  currency: currencySchema,
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+type Units = Pick<Settings, 'distanceUnit' | 'volumeUnit' | 'economyUnit'>;
+
+const REGION_CURRENCIES: Record<string, string> = countryToCurrency;
+
+const US_GALLON_REGIONS = ['US', 'AS', 'GU', 'LR', 'MP', 'VI'];
+const BRITISH_REGIONS = ['GB', 'GG', 'IM', 'JE'];
+const KM_PER_LITER_REGIONS = ['BR', 'CL', 'DK', 'ID', 'IN', 'JP', 'KR', 'MX', 'PH', 'PK', 'TH'];
+
+function unitsFor(region: string): Units {
+  if (US_GALLON_REGIONS.includes(region)) return { distanceUnit: 'mi', volumeUnit: 'gal', economyUnit: 'mpg' };
+  if (BRITISH_REGIONS.includes(region)) return { distanceUnit: 'mi', volumeUnit: 'L', economyUnit: 'mpgUk' };
+  const economyUnit = KM_PER_LITER_REGIONS.includes(region) ? 'kmpl' : 'l100km';
+  return { distanceUnit: 'km', volumeUnit: 'L', economyUnit };
+}
+
+export function defaultSettings(region: string): Settings {
+  const currency = REGION_CURRENCIES[region];
+  return { ...unitsFor(region), currency: currency && isCurrency(currency) ? currency : 'USD' };
+}

@@ -1,0 +1,35 @@
+import dayjs from 'dayjs';
+
+// Days ("2026-01-31"), months ("2026-01") and clock times ("2026-01-31T21:30") are text with no time zone, so they
+// sort and compare as text and read the same everywhere. Only a timestamp carries an offset.
+
+export function dayOf(timestamp: string): string {
+  return timestamp.slice(0, 10);
+}
+
+export function monthOf(day: string): string {
+  return day.slice(0, 7);
+}
+
+export function clockTimeOf(timestamp: string): string {
+  return timestamp.slice(0, 16);
+}
+
+/** What this device's clock shows at a moment. */
+export function localClockTime(moment: Date | number = Date.now()): string {
+  return dayjs(moment).format('YYYY-MM-DDTHH:mm');
+}
+
+export function today(): string {
+  return dayOf(localClockTime());
+}
+
+/** The moment at which this device's clock shows a day or a clock time. */
+export function localMoment(clockTime: string): Date {
+  return dayjs(clockTime).toDate();
+}
+
+/** A clock time with the offset that this device's zone had then. */
+export function localTimestamp(clockTime: string): string {
+  return dayjs(clockTime).format('YYYY-MM-DDTHH:mm:ssZ');
+}

@@ -1,0 +1,38 @@
+import { QueryClient, queryOptions } from '@tanstack/react-query';
+import type { Database } from '@/db/database';
+import { readFillUps, readVehicles } from '@/db/logRows/read';
+import { readSettings } from '@/db/settings';
+import { fuelHistory } from '@/domain/economy/fuelHistory';
+import { defaultSettings } from '@/domain/settings/settings';
+import { DEVICE_REGION } from '@/i18n/region';
+
+/** The cache is over SQLite: it needs no network, and goes stale only when a write says so. */
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', staleTime: Infinity, gcTime: Infinity, retry: false, structuralSharing: false },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+export function settingsQuery(database: Database) {
+  return queryOptions({
+    queryKey: ['settings'],
+    queryFn: async () => (await database.read(readSettings)) ?? defaultSettings(DEVICE_REGION),
+  });
+}
+
+/** Matches every query of vehicles and their logs. */
+export const WHOLE_LOG = { queryKey: ['log'] };
+
+export function garageQuery(database: Database) {
+  return queryOptions({ queryKey: ['log', 'garage'], queryFn: () => database.read(readVehicles) });
+}
+
+export function fuelHistoryQuery(database: Database, vehicleId: string) {
+  return queryOptions({
+    queryKey: ['log', vehicleId, 'fuel'],
+    queryFn: async () => fuelHistory(await database.read((sql) => readFillUps(sql, vehicleId))),
+  });
+}

@@ -1,0 +1,20 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { wipeDatabase } from '@/db/wipe';
+import { useFlags } from '@/store/flags';
+import { hideToast } from '@/store/toast';
+import { useApp } from './useApp';
+
+export function useDeleteAllData() {
+  const { database } = useApp();
+  const queryClient = useQueryClient();
+
+  async function deleteAllData() {
+    await wipeDatabase(database);
+    // A toast may still be offering to undo a deletion.
+    hideToast();
+    await queryClient.refetchQueries();
+    useFlags.setState(useFlags.getInitialState());
+  }
+
+  return useMutation({ mutationFn: deleteAllData }).mutateAsync;
+}

@@ -1,0 +1,19 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { english } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof english };
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: english } },
+  // React shows text as text, so escaping here would show "&amp;" for "&".
+  interpolation: { escapeValue: false },
+});
+
+/** For code outside React. Components take `t` from `useTranslation`. */
+export const t = i18next.t.bind(i18next);

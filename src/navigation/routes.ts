@@ -1,0 +1,21 @@
+import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+
+export type Routes = {
+  Onboarding: undefined;
+  Vehicles: undefined;
+  VehicleDetail: { vehicleId: string };
+  VehicleEditor: { vehicleId?: string } | undefined;
+  FillUpEditor: { vehicleId: string; fillUpId?: string };
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
+export type StackNavigation = StackNavigationProp<Routes>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads the app's routes from here.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Only an interface merges with the library's.
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import type { BadgeProps } from '@/components/Badge';
+import { LogRow } from '@/components/LogRow';
+import { type FuelEntry, litersPer100Km } from '@/domain/economy/fuelHistory';
+import type { Vehicle } from '@/domain/log/entities';
+import { useSettings } from '@/hooks/useSettings';
+import { t } from '@/i18n';
+import {
+  formatDistance,
+  formatEconomy,
+  formatMoney,
+  formatShortDay,
+  formatUnitPrice,
+  formatVolume,
+  joinDetails,
+} from '@/i18n/format';
+
+function badgesOf({ fillUp, verdict, isTopOff }: FuelEntry): BadgeProps[] {
+  const badges: BadgeProps[] = [];
+  if (isTopOff) badges.push({ label: t('fillUps.badges.topOff') });
+  else if (!fillUp.filledTank) badges.push({ label: t('fillUps.badges.partial') });
+  if (fillUp.missedPrevious) badges.push({ label: t('fillUps.badges.missed') });
+  if (verdict === 'typo' || verdict === 'break')
+    badges.push({ label: t(`fillUps.badges.${verdict}`), color: 'accentOnTint' });
+  return badges;
+}
+
+export const FillUpRow = memo(function FillUpRow({ vehicle, entry }: { vehicle: Vehicle; entry: FuelEntry }) {
+  const navigation = useNavigation();
+  const { economyUnit } = useSettings();
+  const { fillUp, segment } = entry;
+
+  return (
+    <LogRow
+      title={formatShortDay(entry.day)}
+      subtitle={fillUp.stationName}
+      cost={formatMoney(fillUp.totalCost, vehicle.currency)}
+      details={joinDetails(
+        formatVolume(fillUp.liters, fillUp.quantityUnit),
+        formatUnitPrice(fillUp.pricePerUnit, vehicle.currency),
+        fillUp.odometerKm !== null && formatDistance(fillUp.odometerKm, vehicle.distanceUnit),
+      )}
+      figure={segment ? formatEconomy(litersPer100Km(segment), economyUnit) : undefined}
+      badges={badgesOf(entry)}
+      onPress={() => navigation.navigate('FillUpEditor', { vehicleId: vehicle.id, fillUpId: fillUp.id })}
+    />
+  );
+});

@@ -1,0 +1,44 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { fillUpsExcept, type FuelHistory, fuelHistory } from '@/domain/economy/fuelHistory';
+import {
+  blankFillUpValues,
+  fillUpFormSchema,
+  type FillUpFormValues,
+  fillUpFormValues,
+  usualGrade,
+} from '@/domain/fillUps/fillUpForm';
+import type { FillUp, Vehicle } from '@/domain/log/entities';
+import { useApp } from '@/hooks/useApp';
+import { useSettings } from '@/hooks/useSettings';
+import type { FillUpData } from '@contract/rows';
+
+/** The fill-up being typed, and what each part of the editor needs to know around it. */
+export function useFillUpDraft(vehicle: Vehicle, history: FuelHistory, original: FillUp | undefined) {
+  const { newId } = useApp();
+  const { volumeUnit } = useSettings();
+  // Chosen once, so that saving twice stores one row.
+  const [id] = useState(() => original?.id ?? newId());
+  const [others] = useState(() => (original ? fuelHistory(fillUpsExcept(history, original.id)) : history));
+  const schema = useMemo(() => fillUpFormSchema(vehicle, original), [vehicle, original]);
+  const grade = others.entries.at(-1)?.fillUp.grade ?? usualGrade(vehicle.fuelType);
+
+  const form = useForm<FillUpFormValues, unknown, FillUpData>({
+    defaultValues: original ? fillUpFormValues(original, vehicle) : blankFillUpValues(grade, volumeUnit),
+    resolver: zodResolver(schema),
+  });
+
+  function toFillUp(data: FillUpData): FillUp {
+    return { ...data, id, vehicleId: vehicle.id };
+  }
+
+  /** Fills fields on the driver's behalf, as if they had been typed. */
+  function fill(values: Partial<FillUpFormValues>) {
+    form.setValues(values, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+  }
+
+  return { vehicle, original, others, schema, form, control: form.control, toFillUp, fill };
+}
+
+export type FillUpDraft = ReturnType<typeof useFillUpDraft>;

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Disclosure } from '@/components/Disclosure';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { PageScroll } from '@/components/Page';
+import { useGarage } from '@/hooks/useGarage';
+import type { ScreenProps } from '@/navigation/routes';
+import { Screen } from '@/navigation/Screen';
+import { GarageCard } from './GarageCard';
+
+export function GarageScreen({ navigation }: ScreenProps<'Vehicles'>) {
+  const { t } = useTranslation();
+  const garage = useGarage();
+  const active = garage.filter((vehicle) => vehicle.status === 'active');
+  const archived = garage.filter((vehicle) => vehicle.status === 'archived');
+  const add = { label: t('vehicles.add'), onPress: () => navigation.navigate('VehicleEditor') };
+
+  const actions = <IconButton icon="cog" label={t('settings.title')} onPress={() => navigation.navigate('Settings')} />;
+
+  return (
+    <Screen title={t('vehicles.title')} actions={actions}>
+      {garage.length === 0 ? (
+        <EmptyState icon="car" title={t('vehicles.emptyTitle')} detail={t('vehicles.emptyDetail')} action={add} />
+      ) : (
+        <PageScroll>
+          {active.map((vehicle) => (
+            <GarageCard key={vehicle.id} vehicle={vehicle} />
+          ))}
+          <Button {...add} preset="outline" icon="plus" />
+          {archived.length > 0 && (
+            <Disclosure label={t('vehicles.archived', { count: archived.length })}>
+              {archived.map((vehicle) => (
+                <GarageCard key={vehicle.id} vehicle={vehicle} />
+              ))}
+            </Disclosure>
+          )}
+        </PageScroll>
+      )}
+    </Screen>
+  );
+}

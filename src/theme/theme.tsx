@@ -1,0 +1,31 @@
+import { createContext, type PropsWithChildren, use, useMemo } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { type Palette, paletteFor, type Scheme } from './palette';
+
+interface Theme {
+  scheme: Scheme;
+  palette: Palette;
+}
+
+const ThemeContext = createContext<Theme>({ scheme: 'dark', palette: paletteFor('dark') });
+
+export function ThemeProvider({ children }: PropsWithChildren) {
+  const scheme: Scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = useMemo(() => ({ scheme, palette: paletteFor(scheme) }), [scheme]);
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
+
+/** Makes a hook for a component's styles. They are built once a palette, not once a render. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (palette: Palette) => Styles) {
+  const built = new WeakMap<Palette, Styles>();
+  return function useStyles(): Styles {
+    const { palette } = useTheme();
+    const styles = built.get(palette) ?? StyleSheet.create(build(palette));
+    built.set(palette, styles);
+    return styles;
+  };
+}

@@ -1,0 +1,34 @@
+import type { Database } from '@/db/database';
+import { writeEdits } from '@/db/logRows/edit';
+import { readFillUps, readVehicles } from '@/db/logRows/read';
+import { writeSettings } from '@/db/settings';
+import type { FillUp, Vehicle } from '@/domain/log/entities';
+import type { Settings } from '@/domain/settings/settings';
+import { logEdit } from '@/services/log/editLogs';
+import { vehicleEdit } from '@/services/log/editVehicles';
+import { aVehicle, METRIC, VEHICLE_ID } from './builders';
+
+export interface LogContents {
+  settings?: Partial<Settings>;
+  /** One vehicle, the Civic, unless given. */
+  vehicles?: Vehicle[];
+  fillUps?: FillUp[];
+}
+
+export function storeLog(database: Database, { settings, vehicles = [aVehicle()], fillUps = [] }: LogContents) {
+  return database.write(async (sql) => {
+    await writeSettings(sql, { ...METRIC, ...settings });
+    await writeEdits(sql, [
+      ...vehicles.map((vehicle) => vehicleEdit(vehicle.id, vehicle)),
+      ...fillUps.map((fillUp) => logEdit('fillUp', fillUp)),
+    ]);
+  });
+}
+
+/** Reads what a database holds now. */
+export function storedIn(database: Database) {
+  return {
+    vehicles: () => database.read(readVehicles),
+    fillUps: (vehicleId = VEHICLE_ID) => database.read((sql) => readFillUps(sql, vehicleId)),
+  };
+}
