@@ -17,6 +17,9 @@ interface MonthListProps<Item> {
   header: ReactElement;
 }
 
+/** FlashList's own distance on phones. On desktop it would draw twice as far before showing anything. */
+const DRAWN_AHEAD = 250;
+
 // A row that was just saved belongs in view at the top, not scrolled away to hold the old first row in place.
 const LET_ROWS_MOVE = { disabled: true };
 
@@ -43,6 +46,7 @@ export function MonthList<Item>({ items, idOf, dayOf, renderItem, header }: Mont
   return (
     <FlashList
       data={newestFirst}
+      drawDistance={DRAWN_AHEAD}
       keyExtractor={idOf}
       renderItem={renderRow}
       ListHeaderComponent={<Column style={[styles.column, styles.header]}>{header}</Column>}

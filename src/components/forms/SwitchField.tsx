@@ -37,7 +37,10 @@ export function SwitchCard({ label, detail, detailColor = 'muted', isOn, onChang
             </AppText>
           )}
         </Column>
-        <Switch accessible role="switch" aria-label={label}
+        <Switch
+          accessible
+          role="switch"
+          aria-label={label}
           value={isOn}
           onValueChange={onChange}
           hitSlop={SPACE.md}

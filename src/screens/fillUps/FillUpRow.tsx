@@ -4,7 +4,7 @@ import type { BadgeProps } from '@/components/Badge';
 import { LogRow } from '@/components/LogRow';
 import { type FuelEntry, litersPer100Km } from '@/domain/economy/fuelHistory';
 import type { Vehicle } from '@/domain/log/entities';
-import { useSettings } from '@/hooks/useSettings';
+import type { EconomyUnit } from '@/domain/units/units';
 import { t } from '@/i18n';
 import {
   formatDistance,
@@ -26,9 +26,14 @@ function badgesOf({ fillUp, verdict, isTopOff }: FuelEntry): BadgeProps[] {
   return badges;
 }
 
-export const FillUpRow = memo(function FillUpRow({ vehicle, entry }: { vehicle: Vehicle; entry: FuelEntry }) {
+interface FillUpRowProps {
+  vehicle: Vehicle;
+  entry: FuelEntry;
+  economyUnit: EconomyUnit;
+}
+
+export const FillUpRow = memo(function FillUpRow({ vehicle, entry, economyUnit }: FillUpRowProps) {
   const navigation = useNavigation();
-  const { economyUnit } = useSettings();
   const { fillUp, segment } = entry;
 
   return (

@@ -7,11 +7,14 @@ import { QueryResult } from '@/components/QueryResult';
 import type { FuelHistory } from '@/domain/economy/fuelHistory';
 import type { Vehicle } from '@/domain/log/entities';
 import { useFuelHistory } from '@/hooks/useFillUps';
+import { useSettings } from '@/hooks/useSettings';
 import { FillUpRow } from './FillUpRow';
 import { FuelHero } from './FuelHero';
 
 function FillUpList({ vehicle, history }: { vehicle: Vehicle; history: FuelHistory }) {
   const { t } = useTranslation();
+  const { economyUnit } = useSettings();
+
   if (history.entries.length === 0) {
     return <EmptyState icon="gas-pump" title={t('fillUps.emptyTitle')} detail={t('fillUps.emptyDetail')} />;
   }
@@ -20,7 +23,7 @@ function FillUpList({ vehicle, history }: { vehicle: Vehicle; history: FuelHisto
       items={history.entries}
       idOf={(entry) => entry.fillUp.id}
       dayOf={(entry) => entry.day}
-      renderItem={(entry) => <FillUpRow vehicle={vehicle} entry={entry} />}
+      renderItem={(entry) => <FillUpRow vehicle={vehicle} entry={entry} economyUnit={economyUnit} />}
       header={<FuelHero vehicle={vehicle} history={history} />}
     />
   );

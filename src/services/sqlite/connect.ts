@@ -1,8 +1,17 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { Sql } from '@/db/database';
 
+// Each page read or written is a call to the file system, which in a browser costs more than the bytes do.
+const TUNING = `
+  PRAGMA page_size = 32768;
+  PRAGMA journal_mode = TRUNCATE;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -32000;
+`;
+
 export async function connectToSqlite(): Promise<Sql> {
   const connection = await openDatabaseAsync('brimlog.db');
+  await connection.execAsync(TUNING);
   return {
     query: (statement, parameters = []) => connection.getAllAsync(statement, parameters),
     script: (statements) => connection.execAsync(statements),
