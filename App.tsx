@@ -9,6 +9,7 @@ import { DialogHost } from '@/components/DialogHost';
 import { KeyboardProvider } from '@/components/forms/KeyboardLayout';
 import { ToastHost } from '@/components/ToastHost';
 import { createQueryClient } from '@/hooks/queries';
+import { BackgroundWork } from '@/navigation/BackgroundWork';
 import { ScreenStack } from '@/navigation/ScreenStack';
 import { Startup } from '@/navigation/Startup';
 import type { Services } from '@/services/services';
@@ -24,6 +25,7 @@ export function App({ services }: { services: Services }) {
             <ThemeProvider>
               <Startup services={services}>
                 <ScreenStack />
+                <BackgroundWork />
                 <ToastHost />
                 <DialogHost />
               </Startup>

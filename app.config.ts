@@ -1,8 +1,9 @@
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { APP_ID } from './contract/store';
 import { version } from './package.json';
 
 const NAVY = '#0D1527';
-const APP_ID = 'app.brimlog';
 
 const config: ExpoConfig = {
   name: 'Brimlog',
@@ -28,6 +29,7 @@ const config: ExpoConfig = {
   },
   web: { favicon: `${__dirname}/assets/icon.png` },
   plugins: [
+    'expo-iap',
     'expo-sqlite',
     'expo-localization',
     '@react-native-community/datetimepicker',

@@ -1,17 +1,17 @@
-import { openDatabase, type Sql } from '@/db/database';
+import type { Database } from '@/db/database';
 import type { Services } from '@/services/services';
 import { demoGarage, type GarageSize, largeGarage } from './demo/demoGarage';
 import { seedEmptyLog } from './demo/seed';
 
-function browserTools(sql: Sql, { newId }: Services) {
+function browserTools(database: Database, { newId }: Services) {
   return {
-    seedDemo: async () => seedEmptyLog(await openDatabase(sql), demoGarage(newId)),
-    seedLarge: async (size: GarageSize) => seedEmptyLog(await openDatabase(sql), largeGarage(size, newId)),
+    seedDemo: () => seedEmptyLog(database, demoGarage(newId)),
+    seedLarge: (size: GarageSize) => seedEmptyLog(database, largeGarage(size, newId)),
 
     /** How long SQLite alone takes to hand over every fill-up, in milliseconds. */
     async timeBareRead() {
       const start = performance.now();
-      await sql.query(`SELECT * FROM log_rows WHERE kind = 'fillUp'`);
+      await database.read((sql) => sql.query(`SELECT * FROM log_rows WHERE kind = 'fillUp'`));
       return performance.now() - start;
     },
   };
@@ -25,10 +25,10 @@ declare global {
 export function withBrowserTools(services: Services): Services {
   return {
     ...services,
-    async connectToDatabase(onBlocked) {
-      const sql = await services.connectToDatabase(onBlocked);
-      globalThis.brimlogDev = browserTools(sql, services);
-      return sql;
+    async openDatabase(onBlocked) {
+      const database = await services.openDatabase(onBlocked);
+      globalThis.brimlogDev = browserTools(database, services);
+      return database;
     },
   };
 }

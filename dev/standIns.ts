@@ -1,16 +1,27 @@
-import { openDatabase } from '@/db/database';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '@/services/services';
+import { fakeBilling, type Plan } from '@test/fakeBilling';
 import { demoGarage } from './demo/demoGarage';
 import { seedEmptyLog } from './demo/seed';
+
+const IS_DEMO = Boolean(process.env.EXPO_PUBLIC_DEMO);
+const FIRST_PLAN = IS_DEMO ? 'paid' : 'free';
+const PLAN_KEY = 'dev.plan';
+
+function lastingFakeBilling() {
+  const plan = AsyncStorage.getItem(PLAN_KEY).then((stored) => (stored ?? FIRST_PLAN) as Plan);
+  return fakeBilling(plan, (changed) => AsyncStorage.setItem(PLAN_KEY, changed));
+}
 
 /** The real services, with only what a development machine lacks replaced. */
 export function withStandIns(real: Services): Services {
   return {
     ...real,
-    async connectToDatabase(onBlocked) {
-      const sql = await real.connectToDatabase(onBlocked);
-      if (process.env.EXPO_PUBLIC_DEMO) await seedEmptyLog(await openDatabase(sql), demoGarage(real.newId));
-      return sql;
+    billing: lastingFakeBilling(),
+    async openDatabase(onBlocked) {
+      const database = await real.openDatabase(onBlocked);
+      if (IS_DEMO) await seedEmptyLog(database, demoGarage(real.newId));
+      return database;
     },
   };
 }

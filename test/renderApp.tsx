@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { render, screen, waitFor } from '@testing-library/react-native';
-import { openDatabase } from '@/db/database';
 import type { Services } from '@/services/services';
 import { useDialog } from '@/store/dialog';
 import { useFlags } from '@/store/flags';
 import { hideToast } from '@/store/toast';
 import { App } from '../App';
-import { connectToMemory } from './sqlite';
+import { fakeBilling } from './fakeBilling';
+import { emptyDatabase } from './sqlite';
 import { type LogContents, storedIn, storeLog } from './storedLog';
 
 interface Setup extends LogContents {
@@ -24,11 +24,12 @@ async function launch(services: Services) {
 
 /** Launches the whole app on real SQLite, with stand-ins for the rest of the phone. */
 export async function renderApp({ isFreshInstall = false, ...setup }: Setup = {}) {
-  const sql = await connectToMemory();
-  const database = await openDatabase(sql);
+  const database = await emptyDatabase();
+  const billing = fakeBilling(setup.plan ?? 'free');
   const services: Services = {
-    connectToDatabase: async () => sql,
+    openDatabase: async () => database,
     newId: randomUUID,
+    billing,
     ...setup.services,
   };
 
@@ -38,8 +39,9 @@ export async function renderApp({ isFreshInstall = false, ...setup }: Setup = {}
 
   return {
     database,
+    billing,
     stored: storedIn(database),
-    refuseWrites: () => sql.script('PRAGMA query_only = ON'),
+    refuseWrites: () => database.read((sql) => sql.script('PRAGMA query_only = ON')),
     async restart() {
       screen.unmount();
       await launch(services);

@@ -1,4 +1,5 @@
 import type { Database } from '@/db/database';
+import { writeEntitlement } from '@/db/entitlements';
 import { writeEdits } from '@/db/logRows/edit';
 import { readFillUps, readVehicles } from '@/db/logRows/read';
 import { writeSettings } from '@/db/settings';
@@ -7,16 +8,20 @@ import type { Settings } from '@/domain/settings/settings';
 import { logEdit } from '@/services/log/editLogs';
 import { vehicleEdit } from '@/services/log/editVehicles';
 import { aVehicle, METRIC, VEHICLE_ID } from './builders';
+import { entitlementFor, type Plan } from './fakeBilling';
 
 export interface LogContents {
+  plan?: Plan;
   settings?: Partial<Settings>;
   /** One vehicle, the Civic, unless given. */
   vehicles?: Vehicle[];
   fillUps?: FillUp[];
 }
 
-export function storeLog(database: Database, { settings, vehicles = [aVehicle()], fillUps = [] }: LogContents) {
+export function storeLog(database: Database, contents: LogContents) {
+  const { plan = 'free', settings, vehicles = [aVehicle()], fillUps = [] } = contents;
   return database.write(async (sql) => {
+    await writeEntitlement(sql, entitlementFor(plan));
     await writeSettings(sql, { ...METRIC, ...settings });
     await writeEdits(sql, [
       ...vehicles.map((vehicle) => vehicleEdit(vehicle.id, vehicle)),

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { aFillUp } from '@test/builders';
+import { act, screen } from '@testing-library/react-native';
+import { aFillUp, anotherVehicle, aVehicle } from '@test/builders';
 import { enter, logFillUp, openVehicle, tap } from '@test/driver';
 import { renderApp } from '@test/renderApp';
 
@@ -10,6 +10,14 @@ test('1. Fresh install: onboarding leads to an empty Vehicles screen', async () 
   await tap('Start logging');
 
   expect(await screen.findByText('Add your first vehicle')).toBeOnTheScreen();
+});
+
+test('2. Free limit: Add opens Upgrade for a free driver with one vehicle', async () => {
+  await renderApp({ plan: 'free' });
+
+  await tap('Add vehicle');
+
+  expect(await screen.findByRole('heading', { name: 'Unlimited vehicles' })).toBeOnTheScreen();
 });
 
 test('3. Price calculation: 40 L for 60.00 is 1.500 a liter', async () => {
@@ -54,4 +62,14 @@ test('6. Odometer check: a lower reading is saved only once confirmed', async ()
 
   await tap('Save anyway');
   expect(await stored.fillUps()).toHaveLength(2);
+});
+
+test('12. Lapsed tier: two of three vehicles turn read-only and none is lost', async () => {
+  const vehicles = [aVehicle(), anotherVehicle({ name: 'Van' }), anotherVehicle({ name: 'Pickup' })];
+  const { billing } = await renderApp({ plan: 'paid', vehicles });
+
+  await act(() => billing.changeTo('lapsed'));
+
+  expect(await screen.findAllByText('Read-only')).toHaveLength(2);
+  expect(screen.getAllByRole('button', { name: /, odometer/ })).toHaveLength(3);
 });

@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { CrashGuard } from '@/components/CrashGuard';
 import { logFillUp, openVehicle, tap } from '@test/driver';
 import { renderApp } from '@test/renderApp';
-import { connectToMemory } from '@test/sqlite';
+import { emptyDatabase } from '@test/sqlite';
 
 it('finds the log as it was after a restart', async () => {
   const app = await renderApp();
@@ -15,8 +15,8 @@ it('finds the log as it was after a restart', async () => {
 });
 
 it('offers another try when the database does not open', async () => {
-  const connectToDatabase = jest.fn(connectToMemory).mockRejectedValueOnce(new Error('locked'));
-  await renderApp({ services: { connectToDatabase } });
+  const openDatabase = jest.fn(emptyDatabase).mockRejectedValueOnce(new Error('locked'));
+  await renderApp({ services: { openDatabase } });
 
   await tap('Try again');
 

@@ -38,9 +38,10 @@ interface MenuRowProps {
   value?: string;
   onPress?: () => unknown;
   isDestructive?: boolean;
+  isLocked?: boolean;
 }
 
-export function MenuRow({ icon, label, value, onPress, isDestructive }: MenuRowProps) {
+export function MenuRow({ icon, label, value, onPress, isDestructive, isLocked }: MenuRowProps) {
   const styles = useStyles();
   const content = (
     <>
@@ -67,7 +68,7 @@ export function MenuRow({ icon, label, value, onPress, isDestructive }: MenuRowP
   return (
     <Touchable label={value ? `${label}: ${value}` : label} onPress={onPress} style={styles.row}>
       {content}
-      <Icon name="chevron-right" size={12} color="muted" />
+      <Icon name={isLocked ? 'lock' : 'chevron-right'} size={12} color="muted" />
     </Touchable>
   );
 }

@@ -16,6 +16,18 @@ const MIGRATIONS = [
   );
   CREATE INDEX live_log_rows ON log_rows (kind, vehicle_id) WHERE NOT deleted;
 
+  CREATE TABLE vehicle_sync (
+    vehicle_id TEXT PRIMARY KEY,
+    role TEXT NOT NULL
+  );
+
+  CREATE TABLE entitlements (
+    source TEXT PRIMARY KEY,
+    tier TEXT NOT NULL,
+    expires_at INTEGER,
+    last_verified_at INTEGER NOT NULL
+  );
+
   CREATE TABLE settings (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     data TEXT NOT NULL

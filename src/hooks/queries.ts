@@ -1,9 +1,11 @@
 import { QueryClient, queryOptions } from '@tanstack/react-query';
 import type { Database } from '@/db/database';
+import { readEntitlement } from '@/db/entitlements';
 import { readFillUps, readVehicles } from '@/db/logRows/read';
 import { readSettings } from '@/db/settings';
 import { fuelHistory } from '@/domain/economy/fuelHistory';
 import { defaultSettings } from '@/domain/settings/settings';
+import { isPaidNow } from '@/domain/tier/entitlement';
 import { DEVICE_REGION } from '@/i18n/region';
 
 /** The cache is over SQLite: it needs no network, and goes stale only when a write says so. */
@@ -18,12 +20,22 @@ export function createQueryClient(): QueryClient {
 
 export function settingsQuery(database: Database) {
   return queryOptions({
-    queryKey: ['settings'],
+    queryKey: ['log', 'settings'],
     queryFn: async () => (await database.read(readSettings)) ?? defaultSettings(DEVICE_REGION),
   });
 }
 
-/** Matches every query of vehicles and their logs. */
+export function planQuery(database: Database) {
+  return queryOptions({
+    queryKey: ['plan'],
+    async queryFn() {
+      const entitlement = await database.read(readEntitlement);
+      return { ...entitlement, isPaid: isPaidNow(entitlement) };
+    },
+  });
+}
+
+/** Matches every query of settings, vehicles and their logs. */
 export const WHOLE_LOG = { queryKey: ['log'] };
 
 export function garageQuery(database: Database) {

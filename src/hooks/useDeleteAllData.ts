@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { wipeDatabase } from '@/db/wipe';
 import { useFlags } from '@/store/flags';
 import { hideToast } from '@/store/toast';
+import { WHOLE_LOG } from './queries';
 import { useApp } from './useApp';
 
 export function useDeleteAllData() {
@@ -12,7 +13,7 @@ export function useDeleteAllData() {
     await wipeDatabase(database);
     // A toast may still be offering to undo a deletion.
     hideToast();
-    await queryClient.refetchQueries();
+    await queryClient.refetchQueries(WHOLE_LOG);
     useFlags.setState(useFlags.getInitialState());
   }
 

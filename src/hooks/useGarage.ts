@@ -1,8 +1,15 @@
 import { useMutation, useQueryClient, useSuspenseQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import type { Sql } from '@/db/database';
-import { deleteVehicleRows } from '@/db/logRows/edit';
 import type { Vehicle } from '@/domain/log/entities';
-import { saveVehicle, switchDistanceUnit } from '@/services/log/editVehicles';
+import {
+  addVehicle,
+  archiveVehicle,
+  changeVehicle,
+  deleteVehicle,
+  switchDistanceUnit,
+  unarchiveVehicle,
+} from '@/services/log/editVehicles';
 import type { VehicleData } from '@contract/rows';
 import { garageQuery, WHOLE_LOG } from './queries';
 import { useApp } from './useApp';
@@ -22,12 +29,22 @@ export function useLogWrite<Input, Result>(write: (sql: Sql, input: Input) => Pr
   }).mutateAsync;
 }
 
-export function useSaveVehicle() {
-  return useLogWrite((sql, { id, data }: { id: string; data: VehicleData }) => saveVehicle(sql, id, data));
+/** Changes the vehicle with this id, or adds a new one when there is no id. */
+export function useSaveVehicle(id: string | undefined) {
+  const [freshId] = useState(useApp().newId);
+  return useLogWrite((sql, data: VehicleData) => (id ? changeVehicle(sql, id, data) : addVehicle(sql, freshId, data)));
+}
+
+export function useArchiveVehicle() {
+  return useLogWrite(archiveVehicle);
+}
+
+export function useUnarchiveVehicle() {
+  return useLogWrite(unarchiveVehicle);
 }
 
 export function useDeleteVehicleById() {
-  return useLogWrite(deleteVehicleRows);
+  return useLogWrite(deleteVehicle);
 }
 
 export function useSwitchDistanceUnit() {

@@ -1,11 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { loadAsync as loadFonts } from 'expo-font';
 import { useState } from 'react';
-import { openDatabase } from '@/db/database';
 import type { Services } from '@/services/services';
-import { useFlags } from '@/store/flags';
 import { FONT_FILES } from '@/theme/typography';
-import { garageQuery, settingsQuery } from './queries';
+import { garageQuery, planQuery, settingsQuery } from './queries';
 import type { RunningApp } from './useApp';
 
 /** Opens the database and loads what every screen takes for granted. */
@@ -14,14 +12,15 @@ export function useStartup(services: Services) {
   const [wasBlocked, setWasBlocked] = useState(false);
 
   async function openLog(): Promise<RunningApp> {
-    const database = await openDatabase(await services.connectToDatabase(() => setWasBlocked(true)));
+    const database = await services.openDatabase(() => setWasBlocked(true));
     await queryClient.fetchQuery(settingsQuery(database));
+    await queryClient.fetchQuery(planQuery(database));
     await queryClient.fetchQuery(garageQuery(database));
     return { ...services, database };
   }
 
   async function start(): Promise<RunningApp> {
-    const [app] = await Promise.all([openLog(), loadFonts(FONT_FILES), useFlags.persist.rehydrate()]);
+    const [app] = await Promise.all([openLog(), loadFonts(FONT_FILES)]);
     return app;
   }
 

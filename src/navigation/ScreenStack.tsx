@@ -3,7 +3,9 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { FillUpEditorScreen } from '@/screens/fillUps/FillUpEditorScreen';
 import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
+import { LegalScreen } from '@/screens/settings/LegalScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { UpgradeScreen } from '@/screens/upgrade/UpgradeScreen';
 import { GarageScreen } from '@/screens/vehicles/GarageScreen';
 import { VehicleEditorScreen } from '@/screens/vehicles/VehicleEditorScreen';
 import { VehicleScreen } from '@/screens/vehicles/VehicleScreen';
@@ -40,10 +42,13 @@ export function ScreenStack() {
             <Stack.Screen name="VehicleEditor" component={VehicleEditorScreen} />
             <Stack.Screen name="FillUpEditor" component={FillUpEditorScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Upgrade" component={UpgradeScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={WelcomeScreen} />
         )}
+        <Stack.Screen name="Privacy" component={LegalScreen} />
+        <Stack.Screen name="Terms" component={LegalScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

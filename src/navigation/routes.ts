@@ -1,4 +1,5 @@
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+import type { PaidFeature } from '@/domain/tier/entitlement';
 
 export type Routes = {
   Onboarding: undefined;
@@ -7,6 +8,9 @@ export type Routes = {
   VehicleEditor: { vehicleId?: string } | undefined;
   FillUpEditor: { vehicleId: string; fillUpId?: string };
   Settings: undefined;
+  Upgrade: { feature: PaidFeature } | undefined;
+  Privacy: undefined;
+  Terms: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;

@@ -1,11 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import type { Services } from './services';
-import { connectToSqlite } from './sqlite/connect';
+import { openDeviceDatabase } from './sqlite/connect';
 import { claimDatabaseForTab } from './sqlite/tabLock';
 
 export function desktopServices(): Services {
   return {
-    connectToDatabase: (onBlocked) => claimDatabaseForTab(onBlocked).then(connectToSqlite),
+    openDatabase: (onBlocked) => claimDatabaseForTab(onBlocked).then(openDeviceDatabase),
     newId: randomUUID,
+    billing: null,
   };
 }

@@ -1,10 +1,12 @@
 import { randomUUID } from 'expo-crypto';
+import { storeBilling } from './billing/storeBilling';
 import type { Services } from './services';
-import { connectToSqlite } from './sqlite/connect';
+import { openDeviceDatabase } from './sqlite/connect';
 
 export function phoneServices(): Services {
   return {
-    connectToDatabase: connectToSqlite,
+    openDatabase: openDeviceDatabase,
     newId: randomUUID,
+    billing: storeBilling(),
   };
 }

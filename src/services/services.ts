@@ -1,8 +1,11 @@
-import type { Sql } from '@/db/database';
+import type { Database } from '@/db/database';
+import type { Billing } from './billing/billing';
 
 /** Everything that touches a device, a store or a network. An entry point builds these and hands them to the app. */
 export interface Services {
   /** Calls `onBlocked` if it has to wait for another window to close the database. */
-  connectToDatabase: (onBlocked: () => void) => Promise<Sql>;
+  openDatabase: (onBlocked: () => void) => Promise<Database>;
   newId: () => string;
+  /** Null on desktop, which has no store. */
+  billing: Billing | null;
 }

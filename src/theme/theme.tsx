@@ -1,5 +1,6 @@
 import { createContext, type PropsWithChildren, use, useMemo } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
+import { useFlags, useFlagsAreLoaded } from '@/store/flags';
 import { type Palette, paletteFor, type Scheme } from './palette';
 
 interface Theme {
@@ -7,12 +8,16 @@ interface Theme {
   palette: Palette;
 }
 
-const ThemeContext = createContext<Theme>({ scheme: 'dark', palette: paletteFor('dark') });
+const ThemeContext = createContext<Theme>({ scheme: 'dark', palette: paletteFor('dark', 'amber') });
 
 export function ThemeProvider({ children }: PropsWithChildren) {
-  const scheme: Scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const theme = useMemo(() => ({ scheme, palette: paletteFor(scheme) }), [scheme]);
-  return <ThemeContext value={theme}>{children}</ThemeContext>;
+  const { theme: chosen, accent } = useFlags((flags) => flags.appearance);
+  const system: Scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = chosen === 'system' ? system : chosen;
+  const theme = useMemo(() => ({ scheme, palette: paletteFor(scheme, accent) }), [scheme, accent]);
+
+  // Drawing anything before the choice is known would flash the wrong colours.
+  return useFlagsAreLoaded() && <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
 export function useTheme(): Theme {

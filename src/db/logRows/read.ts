@@ -4,8 +4,9 @@ import type { Sql } from '../database';
 /** Oldest first. */
 export async function readVehicles(sql: Sql): Promise<Vehicle[]> {
   const rows = await sql.query<{ vehicle: string }>(
-    `SELECT json_set(data, '$.id', id) AS vehicle
-     FROM log_rows WHERE kind = 'vehicle' AND NOT deleted
+    `SELECT json_set(data, '$.id', id, '$.role', coalesce(role, 'owner')) AS vehicle
+     FROM log_rows LEFT JOIN vehicle_sync USING (vehicle_id)
+     WHERE kind = 'vehicle' AND NOT deleted
      ORDER BY data ->> 'createdAt', id`,
   );
   return rows.map(({ vehicle }) => JSON.parse(vehicle) as Vehicle);

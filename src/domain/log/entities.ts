@@ -1,7 +1,9 @@
+import type { Role } from '@contract/roles';
 import type { FillUpData, VehicleData } from '@contract/rows';
 
 export interface Vehicle extends VehicleData {
   id: string;
+  role: Role;
 }
 
 /** What everything logged against a vehicle has. */

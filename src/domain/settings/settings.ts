@@ -4,14 +4,25 @@ import { isCurrency } from '@/domain/money/money';
 import { ECONOMY_UNITS } from '@/domain/units/units';
 import { currencySchema, DISTANCE_UNITS, VOLUME_UNITS } from '@contract/rows';
 
+export const THEMES = ['system', 'light', 'dark'] as const;
+export const ACCENTS = ['amber', 'sky', 'emerald', 'rose', 'violet'] as const;
+
 export const settingsSchema = z.object({
   distanceUnit: z.enum(DISTANCE_UNITS),
   volumeUnit: z.enum(VOLUME_UNITS),
   economyUnit: z.enum(ECONOMY_UNITS),
   currency: currencySchema,
+  theme: z.enum(THEMES),
+  accent: z.enum(ACCENTS),
+  /** The vehicle that stays editable on the free tier. Null means the oldest. */
+  editableVehicleId: z.string().nullable(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
+
+export type Appearance = Pick<Settings, 'theme' | 'accent'>;
+
+export const FREE_APPEARANCE: Appearance = { theme: 'system', accent: 'amber' };
 
 type Units = Pick<Settings, 'distanceUnit' | 'volumeUnit' | 'economyUnit'>;
 
@@ -30,5 +41,10 @@ function unitsFor(region: string): Units {
 
 export function defaultSettings(region: string): Settings {
   const currency = REGION_CURRENCIES[region];
-  return { ...unitsFor(region), currency: currency && isCurrency(currency) ? currency : 'USD' };
+  return {
+    ...unitsFor(region),
+    ...FREE_APPEARANCE,
+    editableVehicleId: null,
+    currency: currency && isCurrency(currency) ? currency : 'USD',
+  };
 }

@@ -3,6 +3,8 @@ import dayjs from 'dayjs';
 // Days ("2026-01-31"), months ("2026-01") and clock times ("2026-01-31T21:30") are text with no time zone, so they
 // sort and compare as text and read the same everywhere. Only a timestamp carries an offset.
 
+export const DAY_MS = 24 * 60 * 60 * 1000;
+
 export function dayOf(timestamp: string): string {
   return timestamp.slice(0, 10);
 }
@@ -20,8 +22,12 @@ export function localClockTime(moment: Date | number = Date.now()): string {
   return dayjs(moment).format('YYYY-MM-DDTHH:mm');
 }
 
+export function localDay(moment: Date | number): string {
+  return dayOf(localClockTime(moment));
+}
+
 export function today(): string {
-  return dayOf(localClockTime());
+  return localDay(Date.now());
 }
 
 /** The moment at which this device's clock shows a day or a clock time. */

@@ -17,7 +17,7 @@ export const fillUps = {
   grades: { regular: 'Regular', mid: 'Mid', premium: 'Premium', diesel: 'Diesel', other: 'Other' },
 
   new: 'New fill-up',
-  edit: 'Edit fill-up',
+  edit: 'Fill-up',
   odometer: 'Odometer',
   lastReading: 'Last: {{reading}} on {{day}}',
   startReading: 'Started at {{reading}}',

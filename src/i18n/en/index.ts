@@ -1,6 +1,7 @@
-import { common, problems, units } from './common';
-import { fillUps } from './fillUps';
-import { onboarding, settings } from './settings';
-import { vehicles } from './vehicles';
-
-export const english = { common, fillUps, onboarding, problems, settings, units, vehicles };
+export { common, problems, units } from './common';
+export { fillUps } from './fillUps';
+export { legal } from './legal';
+export { refusals } from './refusals';
+export { onboarding, settings } from './settings';
+export { upgrade } from './upgrade';
+export { vehicles } from './vehicles';

@@ -6,6 +6,8 @@ export const vehicles = {
   addFillUp: 'Add fill-up to {{name}}',
   summary: '{{name}}, odometer {{odometer}}, last tank {{economy}}',
   archived: 'Archived ({{count}})',
+  readOnly: 'Read-only',
+  makeEditable: 'Make this my editable vehicle',
   odometer: 'Odometer',
   lastTank: 'Last tank',
   fuelTypes: { gasoline: 'Gasoline', diesel: 'Diesel', hybrid: 'Hybrid', lpg: 'LPG', other: 'Other' },

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { PageScroll } from '@/components/Page';
 import { Screen } from '@/navigation/Screen';
 import { AboutMenu } from './AboutMenu';
+import { AppearanceMenu } from './AppearanceMenu';
 import { DataMenu } from './DataMenu';
 import { UnitsMenu } from './UnitsMenu';
 
@@ -12,6 +13,7 @@ export function SettingsScreen() {
       <PageScroll>
         <UnitsMenu />
         <DataMenu />
+        <AppearanceMenu />
         <AboutMenu />
       </PageScroll>
     </Screen>

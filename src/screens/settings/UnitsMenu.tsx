@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { CURRENCY_OPTIONS, DISTANCE_OPTIONS, ECONOMY_OPTIONS, VOLUME_OPTIONS } from '@/components/forms/unitOptions';
 import { Menu, MenuChoice } from '@/components/Menu';
+import { ownedInOtherUnit } from '@/domain/vehicles/garage';
 import { useGarage, useSwitchDistanceUnit } from '@/hooks/useGarage';
 import { useChangeSettings, useSettings } from '@/hooks/useSettings';
 import { askToConfirm } from '@/store/dialog';
@@ -15,7 +16,7 @@ export function UnitsMenu() {
 
   async function changeDistanceUnit(distanceUnit: DistanceUnit) {
     await changeSettings({ distanceUnit });
-    if (garage.every((vehicle) => vehicle.distanceUnit === distanceUnit)) return;
+    if (ownedInOtherUnit(garage, distanceUnit).length === 0) return;
 
     const confirmed = await askToConfirm({
       title: t('settings.switchTitle'),

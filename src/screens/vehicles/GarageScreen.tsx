@@ -4,6 +4,7 @@ import { Disclosure } from '@/components/Disclosure';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { PageScroll } from '@/components/Page';
+import { usePaidGate } from '@/hooks/useAccess';
 import { useGarage } from '@/hooks/useGarage';
 import type { ScreenProps } from '@/navigation/routes';
 import { Screen } from '@/navigation/Screen';
@@ -12,9 +13,10 @@ import { GarageCard } from './GarageCard';
 export function GarageScreen({ navigation }: ScreenProps<'Vehicles'>) {
   const { t } = useTranslation();
   const garage = useGarage();
+  const ifRoom = usePaidGate('vehicles');
   const active = garage.filter((vehicle) => vehicle.status === 'active');
   const archived = garage.filter((vehicle) => vehicle.status === 'archived');
-  const add = { label: t('vehicles.add'), onPress: () => navigation.navigate('VehicleEditor') };
+  const add = { label: t('vehicles.add'), onPress: () => ifRoom(() => navigation.navigate('VehicleEditor')) };
 
   const actions = <IconButton icon="cog" label={t('settings.title')} onPress={() => navigation.navigate('Settings')} />;
 

@@ -1,10 +1,14 @@
 import type { Sql } from '@/db/database';
-import { type Edit, writeEdits } from '@/db/logRows/edit';
+import { deleteVehicleRows, type Edit, writeEdits } from '@/db/logRows/edit';
 import { readFillUps, readVehicles } from '@/db/logRows/read';
 import type { Vehicle } from '@/domain/log/entities';
+import { Refusal } from '@/domain/log/refusal';
 import { moneyDecimals, relabel } from '@/domain/money/money';
+import { hasRoomForVehicle } from '@/domain/tier/access';
+import { ownedInOtherUnit } from '@/domain/vehicles/garage';
 import type { DistanceUnit, VehicleData } from '@contract/rows';
 import { logEdit } from './editLogs';
+import { readStanding, requireRight } from './standing';
 
 export function vehicleEdit(id: string, data: VehicleData): Edit {
   return { kind: 'vehicle', id, vehicleId: id, data };
@@ -23,14 +27,36 @@ async function relabelLogs(sql: Sql, vehicle: Vehicle, currency: string): Promis
   );
 }
 
-export async function saveVehicle(sql: Sql, id: string, data: VehicleData): Promise<void> {
-  const stored = (await readVehicles(sql)).find((vehicle) => vehicle.id === id);
-  if (stored) await relabelLogs(sql, stored, data.currency);
+export async function changeVehicle(sql: Sql, id: string, data: VehicleData): Promise<void> {
+  const stored = requireRight(await readStanding(sql), id, 'canEditVehicle');
+  await relabelLogs(sql, stored, data.currency);
+  await writeEdits(sql, [vehicleEdit(id, { ...data, status: stored.status })]);
+}
+
+export async function addVehicle(sql: Sql, id: string, data: VehicleData): Promise<void> {
+  if (!hasRoomForVehicle(await readStanding(sql))) throw new Refusal('freeLimit');
   await writeEdits(sql, [vehicleEdit(id, data)]);
 }
 
+export async function archiveVehicle(sql: Sql, id: string): Promise<void> {
+  const vehicle = requireRight(await readStanding(sql), id, 'isOwner');
+  await writeEdits(sql, [vehicleEdit(id, { ...vehicle, status: 'archived' })]);
+}
+
+export async function unarchiveVehicle(sql: Sql, id: string): Promise<void> {
+  const standing = await readStanding(sql);
+  const vehicle = requireRight(standing, id, 'isOwner');
+  if (!hasRoomForVehicle(standing)) throw new Refusal('freeLimit');
+  await writeEdits(sql, [vehicleEdit(id, { ...vehicle, status: 'active' })]);
+}
+
+export async function deleteVehicle(sql: Sql, id: string): Promise<void> {
+  requireRight(await readStanding(sql), id, 'isOwner');
+  await deleteVehicleRows(sql, id);
+}
+
 export async function switchDistanceUnit(sql: Sql, distanceUnit: DistanceUnit): Promise<void> {
-  const vehicles = (await readVehicles(sql)).filter((vehicle) => vehicle.distanceUnit !== distanceUnit);
+  const vehicles = ownedInOtherUnit(await readVehicles(sql), distanceUnit);
   await writeEdits(
     sql,
     vehicles.map((vehicle) => vehicleEdit(vehicle.id, { ...vehicle, distanceUnit })),

@@ -1,5 +1,5 @@
 import { openDatabaseAsync } from 'expo-sqlite';
-import type { Sql } from '@/db/database';
+import { type Database, openDatabase } from '@/db/database';
 
 // Each page read or written is a call to the file system, which in a browser costs more than the bytes do.
 const TUNING = `
@@ -9,11 +9,11 @@ const TUNING = `
   PRAGMA cache_size = -32000;
 `;
 
-export async function connectToSqlite(): Promise<Sql> {
+export async function openDeviceDatabase(): Promise<Database> {
   const connection = await openDatabaseAsync('brimlog.db');
   await connection.execAsync(TUNING);
-  return {
+  return openDatabase({
     query: (statement, parameters = []) => connection.getAllAsync(statement, parameters),
     script: (statements) => connection.execAsync(statements),
-  };
+  });
 }

@@ -1,4 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { CONFIG } from '@/config';
+import { paletteFor } from '@/theme/palette';
 import { aFillUp } from '@test/builders';
 import { choose, enter, tap } from '@test/driver';
 import { renderApp } from '@test/renderApp';
@@ -49,4 +52,35 @@ it('deletes all data without tombstones and returns to onboarding', async () => 
 
   expect(await screen.findByRole('button', { name: 'Continue' })).toBeOnTheScreen();
   expect(await database.read((sql) => sql.query('SELECT * FROM log_rows'))).toEqual([]);
+});
+
+it('applies a paid driver’s theme at once', async () => {
+  await renderApp({ plan: 'paid' });
+  await tap('Settings');
+
+  await tap(/^Theme/);
+  await choose('Dark');
+
+  expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: paletteFor('dark', 'amber').text });
+});
+
+it('leads Upgrade with appearance when a free driver taps Theme', async () => {
+  await renderApp();
+  await tap('Settings');
+
+  await tap(/^Theme/);
+
+  expect(screen.getByRole('heading', { name: 'Your own look' })).toBeOnTheScreen();
+});
+
+it('flags a paid driver’s support mail as priority', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderApp({ plan: 'paid' });
+  await tap('Settings');
+
+  await tap(/^Contact support/);
+
+  expect(openUrl).toHaveBeenCalledWith(
+    expect.stringContaining(encodeURIComponent(`[Priority] Brimlog ${CONFIG.version}`)),
+  );
 });

@@ -1,0 +1,9 @@
+import { useAppearanceFlag } from '@/hooks/useAppearanceFlag';
+import { useStoreUpdates } from '@/hooks/usePlan';
+
+/** What runs for as long as the app is open, whichever screen is showing. */
+export function BackgroundWork() {
+  useStoreUpdates();
+  useAppearanceFlag();
+  return null;
+}
