@@ -1,5 +1,6 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 import { APP_ID } from './contract/store';
 import { version } from './package.json';
 
@@ -32,9 +33,14 @@ const config: ExpoConfig = {
     'expo-iap',
     'expo-sqlite',
     'expo-localization',
+    ['expo-notifications', { icon: `${__dirname}/assets/notification.png`, color: '#D97706' }],
     '@react-native-community/datetimepicker',
     ['expo-splash-screen', { image: `${__dirname}/assets/mark.png`, imageWidth: 200, backgroundColor: NAVY }],
   ],
 };
 
-export default config;
+// expo-notifications asks for the push entitlement, but reminders are scheduled on the phone itself.
+export default withEntitlementsPlist(config, (withEntitlements) => {
+  delete withEntitlements.modResults['aps-environment'];
+  return withEntitlements;
+});

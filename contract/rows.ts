@@ -5,11 +5,13 @@ export const DISTANCE_UNITS = ['km', 'mi'] as const;
 export const VOLUME_UNITS = ['L', 'gal', 'ukGal'] as const;
 export const FUEL_TYPES = ['gasoline', 'diesel', 'hybrid', 'lpg', 'other'] as const;
 export const GRADES = ['regular', 'mid', 'premium', 'diesel', 'other'] as const;
+export const RECORD_TYPES = ['service', 'maintenance', 'registration', 'insurance', 'expense'] as const;
 
 export type DistanceUnit = (typeof DISTANCE_UNITS)[number];
 export type VolumeUnit = (typeof VOLUME_UNITS)[number];
 export type FuelType = (typeof FUEL_TYPES)[number];
 export type Grade = (typeof GRADES)[number];
+export type RecordType = (typeof RECORD_TYPES)[number];
 
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
 
@@ -69,9 +71,24 @@ export const fillUpSchema = z.object({
   source: z.enum(['manual', 'scan', 'import']),
 });
 
+export const recordSchema = z.object({
+  type: z.enum(RECORD_TYPES),
+  at: day,
+  odometerKm: kilometers.nullable(),
+  cost: minorUnits,
+  vendor: shortText.nullable(),
+  notes: longText.nullable(),
+  category: shortText.nullable(),
+  parts: longText.nullable(),
+  expiresOn: day.nullable(),
+  nextDueOdometerKm: kilometers.nullable(),
+  nextDueDate: day.nullable(),
+});
+
 export type VehicleData = z.infer<typeof vehicleSchema>;
 export type FillUpData = z.infer<typeof fillUpSchema>;
+export type RecordData = z.infer<typeof recordSchema>;
 
-export const DATA_SCHEMAS = { vehicle: vehicleSchema, fillUp: fillUpSchema };
+export const DATA_SCHEMAS = { vehicle: vehicleSchema, fillUp: fillUpSchema, record: recordSchema };
 
 export type RowKind = keyof typeof DATA_SCHEMAS;

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { FillUp, Vehicle } from '@/domain/log/entities';
+import type { FillUp, Vehicle, VehicleRecord } from '@/domain/log/entities';
+import { blankRecord } from '@/domain/records/recordForm';
 import { defaultSettings, type Settings } from '@/domain/settings/settings';
+import { addToDay, today } from '@/domain/time/calendar';
 import { blankVehicle } from '@/domain/vehicles/vehicleForm';
 
 /** The vehicle that built logs belong to unless told otherwise. */
@@ -58,4 +60,12 @@ export function week(index: number): string {
 
 export function weekly(...fillUps: Partial<FillUp>[]): FillUp[] {
   return fillUps.map((fields, index) => aFillUp({ at: week(index), ...fields }));
+}
+
+export function aRecord(fields: Partial<VehicleRecord> = {}): VehicleRecord {
+  return { ...blankRecord('2024-05-01'), id: randomUUID(), vehicleId: VEHICLE_ID, cost: 8000, ...fields };
+}
+
+export function daysFromNow(days: number): string {
+  return addToDay(today(), days, 'day');
 }

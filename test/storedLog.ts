@@ -1,9 +1,9 @@
 import type { Database } from '@/db/database';
 import { writeEntitlement } from '@/db/entitlements';
 import { writeEdits } from '@/db/logRows/edit';
-import { readFillUps, readVehicles } from '@/db/logRows/read';
+import { readFillUps, readRecords, readVehicles } from '@/db/logRows/read';
 import { writeSettings } from '@/db/settings';
-import type { FillUp, Vehicle } from '@/domain/log/entities';
+import type { FillUp, Vehicle, VehicleRecord } from '@/domain/log/entities';
 import type { Settings } from '@/domain/settings/settings';
 import { logEdit } from '@/services/log/editLogs';
 import { vehicleEdit } from '@/services/log/editVehicles';
@@ -16,16 +16,18 @@ export interface LogContents {
   /** One vehicle, the Civic, unless given. */
   vehicles?: Vehicle[];
   fillUps?: FillUp[];
+  records?: VehicleRecord[];
 }
 
 export function storeLog(database: Database, contents: LogContents) {
-  const { plan = 'free', settings, vehicles = [aVehicle()], fillUps = [] } = contents;
+  const { plan = 'free', settings, vehicles = [aVehicle()], fillUps = [], records = [] } = contents;
   return database.write(async (sql) => {
     await writeEntitlement(sql, entitlementFor(plan));
     await writeSettings(sql, { ...METRIC, ...settings });
     await writeEdits(sql, [
       ...vehicles.map((vehicle) => vehicleEdit(vehicle.id, vehicle)),
       ...fillUps.map((fillUp) => logEdit('fillUp', fillUp)),
+      ...records.map((record) => logEdit('record', record)),
     ]);
   });
 }
@@ -35,5 +37,6 @@ export function storedIn(database: Database) {
   return {
     vehicles: () => database.read(readVehicles),
     fillUps: (vehicleId = VEHICLE_ID) => database.read((sql) => readFillUps(sql, vehicleId)),
+    records: (vehicleId = VEHICLE_ID) => database.read((sql) => readRecords(sql, vehicleId)),
   };
 }

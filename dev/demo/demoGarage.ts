@@ -5,10 +5,12 @@ import { blankVehicle } from '@/domain/vehicles/vehicleForm';
 import { vehicleEdit } from '@/services/log/editVehicles';
 import type { VehicleData } from '@contract/rows';
 import { drive, type Habits } from './driving';
+import { upkeep } from './upkeep';
 
 interface MadeUpCar {
   vehicle: Partial<VehicleData>;
   habits: Habits;
+  records: number;
 }
 
 function daysAgo(days: number): string {
@@ -16,6 +18,7 @@ function daysAgo(days: number): string {
 }
 
 const COMMUTER: MadeUpCar = {
+  records: 21,
   vehicle: {
     name: 'Civic',
     make: 'Honda',
@@ -37,6 +40,7 @@ const COMMUTER: MadeUpCar = {
 };
 
 const VAN: MadeUpCar = {
+  records: 24,
   vehicle: { name: 'Family van', make: 'Toyota', model: 'Sienna', year: 2022, fuelType: 'hybrid' },
   habits: {
     seed: 2,
@@ -51,6 +55,7 @@ const VAN: MadeUpCar = {
 };
 
 const SOLD: MadeUpCar = {
+  records: 12,
   vehicle: {
     name: 'Old pickup',
     make: 'Ford',
@@ -75,13 +80,14 @@ const SOLD: MadeUpCar = {
 };
 
 function rowsOf(cars: MadeUpCar[], newId: () => string): Edit[] {
-  return cars.flatMap(({ vehicle, habits }, createdAt) => {
+  return cars.flatMap(({ vehicle, habits, records }, createdAt) => {
     const vehicleId = newId();
     const blank = blankVehicle({ distanceUnit: 'mi', currency: 'USD' });
     const fillUps = drive(habits);
     return [
       vehicleEdit(vehicleId, { ...blank, ...vehicle, createdAt, startOdometerKm: toMetric(habits.startMiles, 'mi') }),
       ...fillUps.map((data): Edit => ({ kind: 'fillUp', id: newId(), vehicleId, data })),
+      ...upkeep(fillUps, records).map((data): Edit => ({ kind: 'record', id: newId(), vehicleId, data })),
     ];
   });
 }
@@ -93,10 +99,14 @@ export function demoGarage(newId: () => string): Edit[] {
 
 export interface GarageSize {
   fillUps: number;
+  records?: number;
   seed: number;
 }
 
 /** One car with as many fill-ups as asked for, over ten years. */
-export function largeGarage({ fillUps, seed }: GarageSize, newId: () => string): Edit[] {
-  return rowsOf([{ ...COMMUTER, habits: { ...COMMUTER.habits, seed, fillUps, daysApart: 3650 / fillUps } }], newId);
+export function largeGarage({ fillUps, records = 50, seed }: GarageSize, newId: () => string): Edit[] {
+  return rowsOf(
+    [{ ...COMMUTER, records, habits: { ...COMMUTER.habits, seed, fillUps, daysApart: 3650 / fillUps } }],
+    newId,
+  );
 }

@@ -6,15 +6,16 @@ interface FigureProps {
   label: string;
   value: string;
   color?: keyof Palette;
+  preset?: 'figure' | 'total' | 'title';
 }
 
-export function Figure({ label, value, color = 'text' }: FigureProps) {
+export function Figure({ label, value, color = 'text', preset = 'figure' }: FigureProps) {
   return (
     <View accessible>
       <AppText preset="detail" color={color === 'ink' ? 'ink' : 'muted'}>
         {label}
       </AppText>
-      <AppText preset="figure" color={color}>
+      <AppText preset={preset} color={color}>
         {value}
       </AppText>
     </View>

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { monthOf } from '@/domain/time/calendar';
 import { formatMonth } from '@/i18n/format';
@@ -14,7 +14,8 @@ interface MonthListProps<Item> {
   idOf: (item: Item) => string;
   dayOf: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
-  header: ReactElement;
+  /** What scrolls above the first row. */
+  children: ReactNode;
 }
 
 /** FlashList's own distance on phones. On desktop it would draw twice as far before showing anything. */
@@ -24,7 +25,7 @@ const DRAWN_AHEAD = 250;
 const LET_ROWS_MOVE = { disabled: true };
 
 /** A virtualised list of logs, newest first under a heading for each month. */
-export function MonthList<Item>({ items, idOf, dayOf, renderItem, header }: MonthListProps<Item>) {
+export function MonthList<Item>({ items, idOf, dayOf, renderItem, children }: MonthListProps<Item>) {
   const newestFirst = useMemo(() => [...items].reverse(), [items]);
 
   function renderRow({ item, index }: { item: Item; index: number }) {
@@ -49,7 +50,7 @@ export function MonthList<Item>({ items, idOf, dayOf, renderItem, header }: Mont
       drawDistance={DRAWN_AHEAD}
       keyExtractor={idOf}
       renderItem={renderRow}
-      ListHeaderComponent={<Column style={[styles.column, styles.header]}>{header}</Column>}
+      ListHeaderComponent={<Column style={[styles.column, styles.header]}>{children}</Column>}
       maintainVisibleContentPosition={LET_ROWS_MOVE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -5,14 +5,18 @@ import { centered, type MAX_WIDTH, SPACE } from '@/theme/scale';
 import { themedStyles } from '@/theme/theme';
 import { Wallpaper } from './Wallpaper';
 
-/** The shell of every screen. It owns the side and bottom insets; the header owns the top one. */
-export function Page({ children }: PropsWithChildren) {
+/** The shell of every screen. It owns the side insets, and the bottom one unless a tab bar does. */
+export function Page({ isAboveTabBar, children }: PropsWithChildren<{ isAboveTabBar?: boolean }>) {
   const styles = useStyles();
   const { left, right, bottom } = useSafeAreaInsets();
   return (
     <View style={styles.page}>
       <Wallpaper />
-      <View style={[styles.safeArea, { marginLeft: left, marginRight: right, marginBottom: bottom }]}>{children}</View>
+      <View
+        style={[styles.safeArea, { marginLeft: left, marginRight: right, marginBottom: isAboveTabBar ? 0 : bottom }]}
+      >
+        {children}
+      </View>
     </View>
   );
 }

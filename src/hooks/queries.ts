@@ -1,9 +1,8 @@
 import { QueryClient, queryOptions } from '@tanstack/react-query';
 import type { Database } from '@/db/database';
 import { readEntitlement } from '@/db/entitlements';
-import { readFillUps, readVehicles } from '@/db/logRows/read';
+import { readLogbook, readVehicles } from '@/db/logRows/read';
 import { readSettings } from '@/db/settings';
-import { fuelHistory } from '@/domain/economy/fuelHistory';
 import { defaultSettings } from '@/domain/settings/settings';
 import { isPaidNow } from '@/domain/tier/entitlement';
 import { DEVICE_REGION } from '@/i18n/region';
@@ -42,9 +41,9 @@ export function garageQuery(database: Database) {
   return queryOptions({ queryKey: ['log', 'garage'], queryFn: () => database.read(readVehicles) });
 }
 
-export function fuelHistoryQuery(database: Database, vehicleId: string) {
+export function logbookQuery(database: Database, vehicleId: string) {
   return queryOptions({
-    queryKey: ['log', vehicleId, 'fuel'],
-    queryFn: async () => fuelHistory(await database.read((sql) => readFillUps(sql, vehicleId))),
+    queryKey: ['log', 'logbook', vehicleId],
+    queryFn: () => database.read((sql) => readLogbook(sql, vehicleId)),
   });
 }

@@ -6,10 +6,11 @@ import { WHOLE_LOG } from './queries';
 import { useApp } from './useApp';
 
 export function useDeleteAllData() {
-  const { database } = useApp();
+  const { database, files } = useApp();
   const queryClient = useQueryClient();
 
   async function deleteAllData() {
+    await files.clearCache();
     await wipeDatabase(database);
     // A toast may still be offering to undo a deletion.
     hideToast();

@@ -1,9 +1,11 @@
 import { useAppearanceFlag } from '@/hooks/useAppearanceFlag';
+import { useScheduledReminders } from '@/hooks/useDueItems';
 import { useStoreUpdates } from '@/hooks/usePlan';
 
 /** What runs for as long as the app is open, whichever screen is showing. */
 export function BackgroundWork() {
   useStoreUpdates();
   useAppearanceFlag();
+  useScheduledReminders();
   return null;
 }

@@ -1,17 +1,21 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type Theme, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { FillUpEditorScreen } from '@/screens/fillUps/FillUpEditorScreen';
 import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
+import { OwnershipScreen } from '@/screens/records/OwnershipScreen';
+import { RecordEditorScreen } from '@/screens/records/RecordEditorScreen';
 import { LegalScreen } from '@/screens/settings/LegalScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { UpgradeScreen } from '@/screens/upgrade/UpgradeScreen';
+import { ArchiveScreen } from '@/screens/vehicles/ArchiveScreen';
 import { GarageScreen } from '@/screens/vehicles/GarageScreen';
 import { VehicleEditorScreen } from '@/screens/vehicles/VehicleEditorScreen';
 import { VehicleScreen } from '@/screens/vehicles/VehicleScreen';
 import { useFlags } from '@/store/flags';
 import { useTheme } from '@/theme/theme';
 import type { Routes } from './routes';
+import { useReminderTaps } from './useReminderTaps';
 
 const Stack = createStackNavigator<Routes>();
 
@@ -31,9 +35,12 @@ function useNavigationTheme(): Theme {
 export function ScreenStack() {
   const theme = useNavigationTheme();
   const onboardingDone = useFlags((flags) => flags.onboardingDone);
+  const navigation = useNavigationContainerRef<Routes>();
+  const [isReady, setIsReady] = useState(false);
+  useReminderTaps(navigation, isReady);
 
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer ref={navigation} theme={theme} onReady={() => setIsReady(true)}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {onboardingDone ? (
           <>
@@ -41,6 +48,9 @@ export function ScreenStack() {
             <Stack.Screen name="VehicleDetail" component={VehicleScreen} />
             <Stack.Screen name="VehicleEditor" component={VehicleEditorScreen} />
             <Stack.Screen name="FillUpEditor" component={FillUpEditorScreen} />
+            <Stack.Screen name="RecordEditor" component={RecordEditorScreen} />
+            <Stack.Screen name="ArchiveVehicle" component={ArchiveScreen} />
+            <Stack.Screen name="Ownership" component={OwnershipScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Upgrade" component={UpgradeScreen} />
           </>

@@ -1,10 +1,16 @@
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 import type { PaidFeature } from '@/domain/tier/entitlement';
 
+export type VehicleTabRoutes = { Fuel: undefined; Records: undefined };
+
 export type Routes = {
   Onboarding: undefined;
   Vehicles: undefined;
-  VehicleDetail: { vehicleId: string };
+  VehicleDetail: { vehicleId: string; screen?: keyof VehicleTabRoutes };
+  ArchiveVehicle: { vehicleId: string };
+  Ownership: { vehicleId: string };
+  /** `followsId` names the record whose due item this one settles. */
+  RecordEditor: { vehicleId: string; recordId?: string; followsId?: string };
   VehicleEditor: { vehicleId?: string } | undefined;
   FillUpEditor: { vehicleId: string; fillUpId?: string };
   Settings: undefined;

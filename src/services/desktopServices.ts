@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { desktopFiles } from './files/desktopFiles';
 import type { Services } from './services';
 import { openDeviceDatabase } from './sqlite/connect';
 import { claimDatabaseForTab } from './sqlite/tabLock';
@@ -8,5 +9,7 @@ export function desktopServices(): Services {
     openDatabase: (onBlocked) => claimDatabaseForTab(onBlocked).then(openDeviceDatabase),
     newId: randomUUID,
     billing: null,
+    reminders: null,
+    files: desktopFiles,
   };
 }

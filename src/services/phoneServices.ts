@@ -1,5 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { storeBilling } from './billing/storeBilling';
+import { phoneFiles } from './files/phoneFiles';
+import { localNotifications } from './reminders/localNotifications';
 import type { Services } from './services';
 import { openDeviceDatabase } from './sqlite/connect';
 
@@ -8,5 +10,7 @@ export function phoneServices(): Services {
     openDatabase: openDeviceDatabase,
     newId: randomUUID,
     billing: storeBilling(),
+    reminders: localNotifications(),
+    files: phoneFiles,
   };
 }

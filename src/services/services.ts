@@ -1,5 +1,7 @@
 import type { Database } from '@/db/database';
 import type { Billing } from './billing/billing';
+import type { Files } from './files/files';
+import type { Reminders } from './reminders/reminders';
 
 /** Everything that touches a device, a store or a network. An entry point builds these and hands them to the app. */
 export interface Services {
@@ -8,4 +10,7 @@ export interface Services {
   newId: () => string;
   /** Null on desktop, which has no store. */
   billing: Billing | null;
+  /** Null on desktop, which has the banner alone. */
+  reminders: Reminders | null;
+  files: Files;
 }

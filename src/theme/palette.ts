@@ -31,6 +31,9 @@ const NEUTRALS = {
 
 const EITHER_SCHEME = { ink: '#1C1917', onBanner: '#F8FAFC', scrim: '#020617B3' };
 
+/** Text on these is in the `onBanner` colour. */
+export const BANNER_GRADIENTS = { soon: ['#334155', '#1E293B'], overdue: ['#991B1B', '#7F1D1D'] } as const;
+
 /** Each accent from lightest to darkest. Ink is legible on the first three. */
 const SHADES = {
   amber: { pale: '#FCD34D', bright: '#F59E0B', full: '#D97706', deep: '#B45309', deepest: '#92400E' },

@@ -13,6 +13,7 @@ const EXTRA_BOLD = 'Inter_800ExtraBold';
 export const TYPE = StyleSheet.create({
   hero: { fontFamily: EXTRA_BOLD, fontSize: 40, fontVariant: ['tabular-nums'] },
   title: { fontFamily: EXTRA_BOLD, fontSize: 26 },
+  total: { fontFamily: EXTRA_BOLD, fontSize: 20, fontVariant: ['tabular-nums'] },
   heading: { fontFamily: SEMIBOLD, fontSize: 18 },
   action: { fontFamily: EXTRA_BOLD, fontSize: 16 },
   input: { fontFamily: REGULAR, fontSize: 16 },

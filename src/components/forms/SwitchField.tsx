@@ -14,42 +14,40 @@ interface Wording {
   detailColor?: keyof Palette;
 }
 
-interface SwitchCardProps extends Wording {
+interface SwitchRowProps extends Wording {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }
 
-export function SwitchCard({ label, detail, detailColor = 'muted', isOn, onChange }: SwitchCardProps) {
+export function SwitchRow({ label, detail, detailColor = 'muted', isOn, onChange }: SwitchRowProps) {
   const { palette } = useTheme();
   // On desktop the thumb has a colour of its own while the switch is on.
   const thumb = { thumbColor: palette.onBanner, activeThumbColor: palette.onBanner };
 
   return (
-    <Card>
-      <Row>
-        <Column fill gap="xs">
-          <AppText preset="strong" aria-hidden>
-            {label}
+    <Row>
+      <Column fill gap="xs">
+        <AppText preset="strong" aria-hidden>
+          {label}
+        </AppText>
+        {detail && (
+          <AppText preset="detail" color={detailColor}>
+            {detail}
           </AppText>
-          {detail && (
-            <AppText preset="detail" color={detailColor}>
-              {detail}
-            </AppText>
-          )}
-        </Column>
-        <Switch
-          accessible
-          role="switch"
-          aria-label={label}
-          value={isOn}
-          onValueChange={onChange}
-          hitSlop={SPACE.md}
-          trackColor={{ true: palette.accent, false: palette.outline }}
-          ios_backgroundColor={palette.outline}
-          {...thumb}
-        />
-      </Row>
-    </Card>
+        )}
+      </Column>
+      <Switch
+        accessible
+        role="switch"
+        aria-label={label}
+        value={isOn}
+        onValueChange={onChange}
+        hitSlop={SPACE.md}
+        trackColor={{ true: palette.accent, false: palette.outline }}
+        ios_backgroundColor={palette.outline}
+        {...thumb}
+      />
+    </Row>
   );
 }
 
@@ -59,5 +57,9 @@ export function SwitchField<Values extends FieldValues, Output>({
   ...wording
 }: Bound<Values, Output> & Wording) {
   const { field } = useController({ control, name });
-  return <SwitchCard {...wording} isOn={field.value} onChange={field.onChange} />;
+  return (
+    <Card>
+      <SwitchRow {...wording} isOn={field.value} onChange={field.onChange} />
+    </Card>
+  );
 }

@@ -1,4 +1,6 @@
-import type { FillUp, Vehicle } from '@/domain/log/entities';
+import type { FillUp, Vehicle, VehicleRecord } from '@/domain/log/entities';
+import { type Logbook, logbookOf } from '@/domain/log/logbook';
+import type { RowKind } from '@contract/rows';
 import type { Sql } from '../database';
 
 /** Oldest first. */
@@ -13,11 +15,24 @@ export async function readVehicles(sql: Sql): Promise<Vehicle[]> {
 }
 
 /** SQLite gathers the rows into one JSON text, because a row costs far more to hand to JavaScript than to find. */
-export async function readFillUps(sql: Sql, vehicleId: string): Promise<FillUp[]> {
+async function readLogs(sql: Sql, kind: RowKind, vehicleId: string): Promise<unknown> {
   const [row] = await sql.query<{ logs: string }>(
     `SELECT json_group_array(json_set(data, '$.id', id, '$.vehicleId', vehicle_id)) AS logs
-     FROM log_rows WHERE kind = 'fillUp' AND vehicle_id = ? AND NOT deleted`,
-    [vehicleId],
+     FROM log_rows WHERE kind = ? AND vehicle_id = ? AND NOT deleted`,
+    [kind, vehicleId],
   );
-  return JSON.parse(row?.logs ?? '[]') as FillUp[];
+  return JSON.parse(row?.logs ?? '[]');
+}
+
+export async function readFillUps(sql: Sql, vehicleId: string) {
+  return (await readLogs(sql, 'fillUp', vehicleId)) as FillUp[];
+}
+
+export async function readRecords(sql: Sql, vehicleId: string) {
+  return (await readLogs(sql, 'record', vehicleId)) as VehicleRecord[];
+}
+
+export async function readLogbook(sql: Sql, vehicleId: string): Promise<Logbook | null> {
+  const vehicle = (await readVehicles(sql)).find(({ id }) => id === vehicleId);
+  return vehicle ? logbookOf(vehicle, await readFillUps(sql, vehicleId), await readRecords(sql, vehicleId)) : null;
 }

@@ -1,5 +1,6 @@
 import type { FillUp } from '@/domain/log/entities';
 import { sumOf } from '@/domain/numbers/arithmetic';
+import { compareText } from '@/domain/text/compare';
 import { dayOf } from '@/domain/time/calendar';
 import { type Judgement, judgeReadings, type Reading, SAME_STOP_KM, stepLimitKm } from './readings';
 
@@ -42,7 +43,7 @@ function inDrivingOrder(a: FuelEntry, b: FuelEntry): number {
     a.time - b.time ||
     (a.odometerKm ?? -1) - (b.odometerKm ?? -1) ||
     Number(a.fillUp.filledTank) - Number(b.fillUp.filledTank) ||
-    (a.fillUp.id < b.fillUp.id ? -1 : 1)
+    compareText(a.fillUp.id, b.fillUp.id)
   );
 }
 

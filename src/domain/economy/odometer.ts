@@ -1,6 +1,48 @@
-import type { Vehicle } from '@/domain/log/entities';
-import type { FuelHistory } from './fuelHistory';
+import type { Logbook } from '@/domain/log/logbook';
+import { sumOf } from '@/domain/numbers/arithmetic';
 
-export function lastOdometerKm(vehicle: Vehicle, { entries }: FuelHistory): number | null {
-  return entries.findLast((entry) => entry.odometerKm !== null)?.odometerKm ?? vehicle.startOdometerKm;
+export interface TrustedReading {
+  day: string;
+  km: number;
+  /** The plausible distance that ends at this reading. */
+  stepKm: number;
+}
+
+/**
+ * Every reading that counts toward distance, oldest first. The starting odometer comes before the first fill-up. A
+ * record's reading counts only if it is later and higher than the last, since real records hold zeros and guesses.
+ */
+export function trustedReadings({ vehicle, history, records }: Logbook): TrustedReading[] {
+  const readings: TrustedReading[] = [];
+  let lastKm = vehicle.startOdometerKm;
+  let tanksInStep = 1;
+
+  function stepTo(km: number): number {
+    const stepKm = km - (lastKm ?? km);
+    return stepKm > 0 && stepKm <= history.stepLimitKm * tanksInStep ? stepKm : 0;
+  }
+
+  function trust(day: string, km: number, stepKm: number) {
+    readings.push({ day, km, stepKm });
+    lastKm = km;
+    tanksInStep = 1;
+  }
+
+  for (const { day, odometerKm, stepKm } of history.entries) {
+    if (odometerKm === null) tanksInStep++;
+    else trust(day, odometerKm, readings.length === 0 ? stepTo(odometerKm) : stepKm);
+  }
+  for (const { at, odometerKm } of records) {
+    const isLater = at >= (readings.at(-1)?.day ?? '');
+    if (isLater && odometerKm !== null && odometerKm > (lastKm ?? 0)) trust(at, odometerKm, stepTo(odometerKm));
+  }
+  return readings;
+}
+
+export function lastOdometerKm(logbook: Logbook): number | null {
+  return trustedReadings(logbook).at(-1)?.km ?? logbook.vehicle.startOdometerKm;
+}
+
+export function distanceKm(readings: TrustedReading[]): number {
+  return sumOf(readings, (reading) => reading.stepKm);
 }

@@ -25,6 +25,7 @@ export type FieldProblem =
   | 'quantityOutOfRange'
   | 'totalMissing'
   | 'dateMissing'
+  | 'dueBelowOdometer'
   | 'soldBeforeBought';
 
 export function problem(message: FieldProblem) {

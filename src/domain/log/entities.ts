@@ -1,5 +1,5 @@
 import type { Role } from '@contract/roles';
-import type { FillUpData, VehicleData } from '@contract/rows';
+import type { FillUpData, RecordData, VehicleData } from '@contract/rows';
 
 export interface Vehicle extends VehicleData {
   id: string;
@@ -13,3 +13,6 @@ export interface Log {
 }
 
 export type FillUp = Log & FillUpData;
+
+/** A record, named apart from TypeScript's own `Record`. */
+export type VehicleRecord = Log & RecordData;

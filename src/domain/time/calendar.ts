@@ -39,3 +39,20 @@ export function localMoment(clockTime: string): Date {
 export function localTimestamp(clockTime: string): string {
   return dayjs(clockTime).format('YYYY-MM-DDTHH:mm:ssZ');
 }
+
+export function addToDay(day: string, count: number, unit: 'day' | 'month'): string {
+  return dayjs(day).add(count, unit).format('YYYY-MM-DD');
+}
+
+export function daysBetween(from: string, to: string): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** With a fraction for the days left over. */
+export function monthsBetween(from: string, to: string): number {
+  return dayjs(to).diff(from, 'month', true);
+}
+
+export function earliestDay(...days: (string | null | undefined)[]): string | null {
+  return days.filter(Boolean).sort()[0] ?? null;
+}

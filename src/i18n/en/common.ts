@@ -13,6 +13,7 @@ export const common = {
   dateWheel: 'Choose a date',
   notSet: 'Not set',
   clear: 'Clear {{label}}',
+  openSettings: 'Open settings',
   loading: 'Loading',
   tryAgain: 'Try again',
   loadFailed: 'This did not load',
@@ -68,6 +69,7 @@ export const problems: Record<FieldProblem, string> = {
   quantityMissing: 'Enter the quantity.',
   quantityOutOfRange: 'Enter between 0.1 and 500.',
   totalMissing: 'Enter the total or the price.',
+  dueBelowOdometer: 'Enter the reading at which it falls due, above the one now.',
   dateMissing: 'Choose a date.',
   soldBeforeBought: 'The sale is dated before the purchase.',
 };

@@ -3,6 +3,7 @@ export const fillUps = {
   add: 'Add fill-up',
   emptyTitle: 'No fill-ups yet',
   emptyDetail: 'Fill the tank and note the odometer. The next full tank gives your first figure.',
+  search: 'Search stations, tags and notes',
   average: 'Average',
   thisMonth: 'This month',
   needsTwoFullTanks: 'Economy appears after two full tanks with odometer readings.',

@@ -5,3 +5,4 @@ export { refusals } from './refusals';
 export { onboarding, settings } from './settings';
 export { upgrade } from './upgrade';
 export { vehicles } from './vehicles';
+export { due, ownership, records } from './records';

@@ -2,6 +2,7 @@ export const upgrade = {
   title: 'Brimlog Plus',
   plus: 'Plus',
   get: 'Get Plus',
+  locked: '{{title}}, needs Brimlog Plus',
   free: 'Free',
   plan: 'Plan',
   currentFree: 'Your plan: Free',

@@ -34,6 +34,8 @@ export const vehicles = {
   soldPrice: 'Sale price',
   save: 'Save vehicle',
   archive: 'Archive vehicle',
+  archiveDetail: '{{name}} keeps its whole log, and its reminders stop. If you sold it, record the sale here.',
+  archiveConfirm: 'Archive',
   unarchive: 'Unarchive vehicle',
   delete: 'Delete vehicle',
   deleteTitle: 'Delete {{name}}?',

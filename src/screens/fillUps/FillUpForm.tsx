@@ -7,7 +7,7 @@ import { DateField } from '@/components/forms/DateField';
 import { Form } from '@/components/forms/Form';
 import type { FuelHistory } from '@/domain/economy/fuelHistory';
 import type { FillUp, Vehicle } from '@/domain/log/entities';
-import { useDeleteFillUp, useSaveFillUp } from '@/hooks/useFillUps';
+import { useDeleteFillUp, useSaveFillUp } from '@/hooks/useLogbook';
 import type { StackNavigation } from '@/navigation/routes';
 import { useLeaveGuard } from '@/navigation/useLeaveGuard';
 import { signalSaved } from '@/services/haptics';

@@ -6,16 +6,9 @@ import { Sparkline } from '@/components/charts/Sparkline';
 import { Figure } from '@/components/Figure';
 import { Hero } from '@/components/Hero';
 import { Row } from '@/components/Stack';
-import {
-  averageEconomy,
-  type FuelHistory,
-  fuelSpend,
-  latestEconomy,
-  litersPer100Km,
-  segmentsOf,
-} from '@/domain/economy/fuelHistory';
+import { averageEconomy, fuelSpend, latestEconomy, litersPer100Km, segmentsOf } from '@/domain/economy/fuelHistory';
 import { lastOdometerKm } from '@/domain/economy/odometer';
-import type { Vehicle } from '@/domain/log/entities';
+import type { Logbook } from '@/domain/log/logbook';
 import { monthOf, today } from '@/domain/time/calendar';
 import { economyIn } from '@/domain/units/units';
 import { useSettings } from '@/hooks/useSettings';
@@ -23,10 +16,11 @@ import { formatDistance, formatEconomy, formatEconomyFigure, formatMoney } from 
 
 const TANKS_IN_SPARKLINE = 8;
 
-export const FuelHero = memo(function FuelHero({ vehicle, history }: { vehicle: Vehicle; history: FuelHistory }) {
+export const FuelHero = memo(function FuelHero({ logbook }: { logbook: Logbook }) {
   const { t } = useTranslation();
   const { economyUnit } = useSettings();
-  const { entries } = history;
+  const { vehicle } = logbook;
+  const { entries } = logbook.history;
 
   const latest = latestEconomy(entries);
   const recent = segmentsOf(entries).slice(-TANKS_IN_SPARKLINE);
@@ -61,7 +55,7 @@ export const FuelHero = memo(function FuelHero({ vehicle, history }: { vehicle: 
         <Figure
           color="ink"
           label={t('vehicles.odometer')}
-          value={formatDistance(lastOdometerKm(vehicle, history), vehicle.distanceUnit)}
+          value={formatDistance(lastOdometerKm(logbook), vehicle.distanceUnit)}
         />
       </Row>
     </Hero>

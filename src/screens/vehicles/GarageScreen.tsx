@@ -8,6 +8,7 @@ import { usePaidGate } from '@/hooks/useAccess';
 import { useGarage } from '@/hooks/useGarage';
 import type { ScreenProps } from '@/navigation/routes';
 import { Screen } from '@/navigation/Screen';
+import { DueBanner } from './DueBanner';
 import { GarageCard } from './GarageCard';
 
 export function GarageScreen({ navigation }: ScreenProps<'Vehicles'>) {
@@ -26,6 +27,7 @@ export function GarageScreen({ navigation }: ScreenProps<'Vehicles'>) {
         <EmptyState icon="car" title={t('vehicles.emptyTitle')} detail={t('vehicles.emptyDetail')} action={add} />
       ) : (
         <PageScroll>
+          <DueBanner />
           {active.map((vehicle) => (
             <GarageCard key={vehicle.id} vehicle={vehicle} />
           ))}

@@ -1,25 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import type { Vehicle } from '@/domain/log/entities';
+import type { Logbook } from '@/domain/log/logbook';
 import { usePaidGate } from '@/hooks/useAccess';
-import { useFuelHistory } from '@/hooks/useFillUps';
-import { useArchiveVehicle, useDeleteVehicleById, useUnarchiveVehicle } from '@/hooks/useGarage';
+import { useDeleteVehicleById, useUnarchiveVehicle } from '@/hooks/useGarage';
 import type { StackNavigation } from '@/navigation/routes';
 import { askToConfirm } from '@/store/dialog';
 
-export function OwnerActions({ vehicle, beforeDelete }: { vehicle: Vehicle; beforeDelete?: () => void }) {
+export function OwnerActions({ logbook, beforeDelete }: { logbook: Logbook; beforeDelete?: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation<StackNavigation>();
   const ifRoom = usePaidGate('vehicles');
-  const archiveVehicle = useArchiveVehicle();
   const unarchiveVehicle = useUnarchiveVehicle();
   const deleteVehicle = useDeleteVehicleById();
-  const history = useFuelHistory(vehicle.id).data;
+  const { vehicle, history, records } = logbook;
 
-  async function archive() {
-    await archiveVehicle(vehicle.id);
-    navigation.popTo('Vehicles');
+  function archive() {
+    navigation.navigate('ArchiveVehicle', { vehicleId: vehicle.id });
   }
 
   async function unarchive() {
@@ -30,7 +27,7 @@ export function OwnerActions({ vehicle, beforeDelete }: { vehicle: Vehicle; befo
   async function confirmDelete() {
     const confirmed = await askToConfirm({
       title: t('vehicles.deleteTitle', { name: vehicle.name }),
-      message: t('vehicles.deleteDetail', { count: history?.entries.length ?? 0 }),
+      message: t('vehicles.deleteDetail', { count: history.entries.length + records.length }),
       confirmLabel: t('vehicles.deleteConfirm'),
       isDestructive: true,
     });
@@ -47,7 +44,7 @@ export function OwnerActions({ vehicle, beforeDelete }: { vehicle: Vehicle; befo
       ) : (
         <Button preset="outline" icon="box-open" label={t('vehicles.unarchive')} onPress={() => ifRoom(unarchive)} />
       )}
-      <Button preset="danger" icon="trash" label={t('vehicles.delete')} disabled={!history} onPress={confirmDelete} />
+      <Button preset="danger" icon="trash" label={t('vehicles.delete')} onPress={confirmDelete} />
     </>
   );
 }

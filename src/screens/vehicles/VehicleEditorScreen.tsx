@@ -1,21 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { PageScroll } from '@/components/Page';
-import type { Vehicle } from '@/domain/log/entities';
+import type { Logbook } from '@/domain/log/logbook';
 import { useVehicleAccess } from '@/hooks/useAccess';
 import type { ScreenProps } from '@/navigation/routes';
 import { Screen } from '@/navigation/Screen';
 import { LockNotice } from './LockNotice';
 import { OwnerActions } from './OwnerActions';
 import { VehicleForm } from './VehicleForm';
-import { WithVehicle } from './WithVehicle';
+import { WithLogbook } from './WithLogbook';
 
-function SavedVehicle({ vehicle }: { vehicle: Vehicle }) {
+function SavedVehicle({ logbook }: { logbook: Logbook }) {
+  const { vehicle } = logbook;
   const { canEditVehicle, isOwner } = useVehicleAccess(vehicle);
-  if (canEditVehicle) return <VehicleForm vehicle={vehicle} />;
+  if (canEditVehicle) return <VehicleForm logbook={logbook} />;
   return (
     <PageScroll>
       <LockNotice vehicle={vehicle} />
-      {isOwner && <OwnerActions vehicle={vehicle} />}
+      {isOwner && <OwnerActions logbook={logbook} />}
     </PageScroll>
   );
 }
@@ -26,7 +27,7 @@ export function VehicleEditorScreen({ route }: ScreenProps<'VehicleEditor'>) {
   return (
     <Screen title={t(vehicleId ? 'vehicles.edit' : 'vehicles.new')}>
       {vehicleId ? (
-        <WithVehicle id={vehicleId}>{(vehicle) => <SavedVehicle vehicle={vehicle} />}</WithVehicle>
+        <WithLogbook id={vehicleId}>{(logbook) => <SavedVehicle logbook={logbook} />}</WithLogbook>
       ) : (
         <VehicleForm />
       )}

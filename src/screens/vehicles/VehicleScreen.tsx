@@ -1,28 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
+import { useGarage } from '@/hooks/useGarage';
+import { HeaderBar } from '@/navigation/HeaderBar';
 import type { ScreenProps } from '@/navigation/routes';
-import { Screen } from '@/navigation/Screen';
-import { FuelTab } from '../fillUps/FuelTab';
-import { WithVehicle } from './WithVehicle';
+import { VehicleTabs } from '@/navigation/VehicleTabs';
+import { WithLogbook } from './WithLogbook';
 
 export function VehicleScreen({ navigation, route }: ScreenProps<'VehicleDetail'>) {
   const { t } = useTranslation();
   const { vehicleId } = route.params;
-  const edit = (
-    <IconButton
-      icon="pen"
-      label={t('vehicles.edit')}
-      onPress={() => navigation.navigate('VehicleEditor', { vehicleId })}
-    />
-  );
+  const vehicle = useGarage().find(({ id }) => id === vehicleId);
 
   return (
-    <WithVehicle id={vehicleId}>
-      {(vehicle) => (
-        <Screen title={vehicle.name} actions={edit}>
-          <FuelTab vehicle={vehicle} />
-        </Screen>
-      )}
-    </WithVehicle>
+    <>
+      <HeaderBar title={vehicle?.name ?? t('vehicles.title')}>
+        {vehicle?.role === 'owner' && (
+          <IconButton
+            icon="pen"
+            label={t('vehicles.edit')}
+            onPress={() => navigation.navigate('VehicleEditor', { vehicleId })}
+          />
+        )}
+      </HeaderBar>
+      <WithLogbook id={vehicleId}>{(logbook) => <VehicleTabs logbook={logbook} />}</WithLogbook>
+    </>
   );
 }

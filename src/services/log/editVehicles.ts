@@ -1,6 +1,6 @@
 import type { Sql } from '@/db/database';
 import { deleteVehicleRows, type Edit, writeEdits } from '@/db/logRows/edit';
-import { readFillUps, readVehicles } from '@/db/logRows/read';
+import { readFillUps, readRecords, readVehicles } from '@/db/logRows/read';
 import type { Vehicle } from '@/domain/log/entities';
 import { Refusal } from '@/domain/log/refusal';
 import { moneyDecimals, relabel } from '@/domain/money/money';
@@ -18,13 +18,13 @@ export function vehicleEdit(id: string, data: VehicleData): Edit {
 async function relabelLogs(sql: Sql, vehicle: Vehicle, currency: string): Promise<void> {
   if (moneyDecimals(vehicle.currency) === moneyDecimals(currency)) return;
 
+  const relabelled = (amount: number) => relabel(amount, vehicle.currency, currency);
   const fillUps = await readFillUps(sql, vehicle.id);
-  await writeEdits(
-    sql,
-    fillUps.map((fillUp) =>
-      logEdit('fillUp', { ...fillUp, totalCost: relabel(fillUp.totalCost, vehicle.currency, currency) }),
-    ),
-  );
+  const records = await readRecords(sql, vehicle.id);
+  await writeEdits(sql, [
+    ...fillUps.map((fillUp) => logEdit('fillUp', { ...fillUp, totalCost: relabelled(fillUp.totalCost) })),
+    ...records.map((record) => logEdit('record', { ...record, cost: relabelled(record.cost) })),
+  ]);
 }
 
 export async function changeVehicle(sql: Sql, id: string, data: VehicleData): Promise<void> {
@@ -38,9 +38,11 @@ export async function addVehicle(sql: Sql, id: string, data: VehicleData): Promi
   await writeEdits(sql, [vehicleEdit(id, data)]);
 }
 
-export async function archiveVehicle(sql: Sql, id: string): Promise<void> {
+export type Sale = Pick<Vehicle, 'id' | 'soldOn' | 'soldPrice'>;
+
+export async function archiveVehicle(sql: Sql, { id, soldOn, soldPrice }: Sale): Promise<void> {
   const vehicle = requireRight(await readStanding(sql), id, 'isOwner');
-  await writeEdits(sql, [vehicleEdit(id, { ...vehicle, status: 'archived' })]);
+  await writeEdits(sql, [vehicleEdit(id, { ...vehicle, status: 'archived', soldOn, soldPrice })]);
 }
 
 export async function unarchiveVehicle(sql: Sql, id: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { FillUp } from '@/domain/log/entities';
 import { aFillUp, full, noonOn, partial, weekly } from '@test/builders';
-import { openVehicle } from '@test/driver';
+import { enter, openVehicle } from '@test/driver';
 import { renderApp } from '@test/renderApp';
 
 async function openFuelTab(fillUps: FillUp[]) {
@@ -35,4 +35,12 @@ it('marks the row whose reading looks mistyped', async () => {
   await openFuelTab(weekly(full(10_000), full(1100), full(11_000)));
 
   expect(screen.getByRole('button', { name: /1,100 km, Odometer typo\?/ })).toBeOnTheScreen();
+});
+
+it('finds a fill-up by its tag', async () => {
+  await openFuelTab(weekly(full(1000, 30, { tags: ['Holiday'] }), full(1500, 40)));
+
+  await enter({ 'Search stations, tags and notes': 'holi' });
+
+  expect(screen.getByRole('button', { name: / L · / })).toHaveAccessibleName(/30\.00 L/);
 });

@@ -40,8 +40,20 @@ it('moves an archived vehicle into the closed Archived section', async () => {
   await openEditor();
 
   await tap('Archive vehicle');
+  await tap('Archive');
 
   expect(await screen.findByRole('button', { name: 'Archived (1)' })).toBeCollapsed();
+});
+
+it('records the sale while archiving', async () => {
+  const { stored } = await renderApp();
+  await openEditor();
+
+  await tap('Archive vehicle');
+  await enter({ 'Sale price': '7,200' });
+  await tap('Archive');
+
+  expect(await stored.vehicles()).toMatchObject([{ status: 'archived', soldPrice: 720_000 }]);
 });
 
 it('brings an archived vehicle back', async () => {

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { LogRow } from '@/components/LogRow';
+import type { Vehicle, VehicleRecord } from '@/domain/log/entities';
+import { recordName } from '@/i18n/dueText';
+import { formatDistance, formatMoney, formatShortDay, joinDetails } from '@/i18n/format';
+
+export const RecordRow = memo(function RecordRow({ vehicle, record }: { vehicle: Vehicle; record: VehicleRecord }) {
+  const navigation = useNavigation();
+  return (
+    <LogRow
+      title={recordName(record)}
+      subtitle={record.vendor}
+      cost={formatMoney(record.cost, vehicle.currency)}
+      details={joinDetails(
+        formatShortDay(record.at),
+        record.odometerKm !== null && formatDistance(record.odometerKm, vehicle.distanceUnit),
+        record.notes,
+      )}
+      badges={[]}
+      onPress={() => navigation.navigate('RecordEditor', { vehicleId: vehicle.id, recordId: record.id })}
+    />
+  );
+});
