@@ -5,7 +5,7 @@ const shared = {
   },
   // These packages ship only ES modules or untranspiled source.
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|d3-|internmap|country-to))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|@exodus|d3-|internmap|country-to))',
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
   ],
 };

@@ -1,3 +1,5 @@
+const MEGABYTE = 1024 * 1024;
+
 export const LIMITS = {
   vehicleName: 40,
   shortText: 200,
@@ -9,6 +11,10 @@ export const LIMITS = {
   odometer: 9_999_999,
   /** In minor units. Sums of many such amounts are still exact integers. */
   money: 1_000_000_000_000,
+  csvBytes: 20 * MEGABYTE,
+  csvRows: 100_000,
+  csvVehicles: 200,
+  backupBytes: 100 * MEGABYTE,
   firstYear: 1886,
   lastYear: 2100,
 } as const;

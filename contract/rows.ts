@@ -92,3 +92,28 @@ export type RecordData = z.infer<typeof recordSchema>;
 export const DATA_SCHEMAS = { vehicle: vehicleSchema, fillUp: fillUpSchema, record: recordSchema };
 
 export type RowKind = keyof typeof DATA_SCHEMAS;
+
+export const idSchema = z.string().regex(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/);
+
+/** Far beyond any wrong clock, yet leaving room for every later edit to be stamped higher. */
+const LAST_STAMP = 2 ** 50;
+
+function rowOf<Kind extends RowKind>(kind: Kind) {
+  return z.object({
+    kind: z.literal(kind),
+    id: idSchema,
+    vehicleId: idSchema,
+    updatedAt: z.int().min(0).max(LAST_STAMP),
+    deleted: z.boolean(),
+    /** The account that added the row, as the server recorded it. */
+    createdBy: idSchema.nullable().default(null),
+    data: z.nullable(DATA_SCHEMAS[kind]),
+  });
+}
+
+/** A vehicle or a log with its stamp, as it is backed up and synced. A tombstone holds no data. */
+export const rowSchema = z
+  .discriminatedUnion('kind', [rowOf('vehicle'), rowOf('fillUp'), rowOf('record')])
+  .refine((row) => row.deleted === (row.data === null) && (row.kind === 'vehicle') === (row.id === row.vehicleId));
+
+export type StampedRow = z.infer<typeof rowSchema>;

@@ -60,6 +60,8 @@ export interface ChoiceProps<Value> {
   options: Option<Value>[];
   value: Value;
   onChange: (value: Value) => unknown;
+  /** Shown while the value is none of the options. */
+  placeholder?: string;
 }
 
 export function ChipChoice<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {

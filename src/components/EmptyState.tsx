@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Action } from '@/store/toast';
 import { centered, SPACE } from '@/theme/scale';
@@ -12,7 +13,7 @@ interface EmptyStateProps {
   action?: Action;
 }
 
-export function EmptyState({ icon, title, detail, action }: EmptyStateProps) {
+export function EmptyState({ icon, title, detail, action, children }: PropsWithChildren<EmptyStateProps>) {
   return (
     <ScrollView contentContainerStyle={styles.empty}>
       <IconDisc icon={icon} size={72} />
@@ -23,6 +24,7 @@ export function EmptyState({ icon, title, detail, action }: EmptyStateProps) {
         {detail}
       </AppText>
       {action && <Button {...action} />}
+      {children}
     </ScrollView>
   );
 }

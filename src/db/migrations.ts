@@ -8,6 +8,7 @@ const MIGRATIONS = [
     id TEXT NOT NULL,
     kind TEXT NOT NULL CHECK (kind IN ('vehicle', 'fillUp', 'record')),
     updated_at INTEGER NOT NULL,
+    created_by TEXT,
     pending INTEGER NOT NULL,
     deleted INTEGER NOT NULL,
     data TEXT,
@@ -26,6 +27,11 @@ const MIGRATIONS = [
     tier TEXT NOT NULL,
     expires_at INTEGER,
     last_verified_at INTEGER NOT NULL
+  );
+
+  CREATE TABLE safety_copy (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    archive TEXT NOT NULL
   );
 
   CREATE TABLE settings (

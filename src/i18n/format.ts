@@ -1,7 +1,7 @@
 import { moneyDecimals, priceDecimals, toMajorUnits } from '@/domain/money/money';
 import { dayOf, today } from '@/domain/time/calendar';
 import { economyIn, type EconomyUnit, fromMetric } from '@/domain/units/units';
-import type { DistanceUnit, VolumeUnit } from '@contract/rows';
+import type { DistanceUnit, FillUpData, VehicleData, VolumeUnit } from '@contract/rows';
 import { DEVICE_REGION } from './region';
 import { t } from '.';
 
@@ -95,4 +95,12 @@ export function formatClockTime(clockTime: string): string {
 /** The details that are known, on one line. */
 export function joinDetails(...details: (string | number | null | false | undefined)[]): string {
   return details.filter(Boolean).join(' · ');
+}
+
+export function formatFillUp(fillUp: FillUpData, { currency, distanceUnit }: VehicleData): string {
+  return joinDetails(
+    formatVolume(fillUp.liters, fillUp.quantityUnit),
+    formatUnitPrice(fillUp.pricePerUnit, currency),
+    fillUp.odometerKm !== null && formatDistance(fillUp.odometerKm, distanceUnit),
+  );
 }

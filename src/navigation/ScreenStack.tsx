@@ -1,7 +1,9 @@
 import { DefaultTheme, NavigationContainer, type Theme, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState } from 'react';
+import { BackupScreen } from '@/screens/backup/BackupScreen';
 import { FillUpEditorScreen } from '@/screens/fillUps/FillUpEditorScreen';
+import { ImportExportScreen } from '@/screens/importExport/ImportExportScreen';
 import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
 import { OwnershipScreen } from '@/screens/records/OwnershipScreen';
 import { RecordEditorScreen } from '@/screens/records/RecordEditorScreen';
@@ -52,6 +54,8 @@ export function ScreenStack() {
             <Stack.Screen name="ArchiveVehicle" component={ArchiveScreen} />
             <Stack.Screen name="Ownership" component={OwnershipScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="ImportExport" component={ImportExportScreen} />
+            <Stack.Screen name="Backup" component={BackupScreen} />
             <Stack.Screen name="Upgrade" component={UpgradeScreen} />
           </>
         ) : (

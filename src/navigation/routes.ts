@@ -14,6 +14,8 @@ export type Routes = {
   VehicleEditor: { vehicleId?: string } | undefined;
   FillUpEditor: { vehicleId: string; fillUpId?: string };
   Settings: undefined;
+  ImportExport: undefined;
+  Backup: undefined;
   Upgrade: { feature: PaidFeature } | undefined;
   Privacy: undefined;
   Terms: undefined;

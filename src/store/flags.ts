@@ -7,6 +7,7 @@ interface Flags {
   onboardingDone: boolean;
   /** A copy of what the settings and the tier come to, known before the database is open. */
   appearance: Appearance;
+  lastBackupAt: number | null;
 }
 
 /** True once the flags have been read, or have failed to be and so keep their defaults. */
@@ -14,7 +15,7 @@ export const useFlagsAreLoaded = create(() => false);
 
 /** Small facts about this installation. Losing them loses none of the log. */
 export const useFlags = create<Flags>()(
-  persist((): Flags => ({ onboardingDone: false, appearance: FREE_APPEARANCE }), {
+  persist((): Flags => ({ onboardingDone: false, appearance: FREE_APPEARANCE, lastBackupAt: null }), {
     name: 'flags',
     storage: createJSONStorage(() => AsyncStorage),
     onRehydrateStorage: () => () => useFlagsAreLoaded.setState(true),

@@ -5,6 +5,7 @@ import { centered, type MAX_WIDTH, SPACE } from '@/theme/scale';
 import { themedStyles } from '@/theme/theme';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
+import { ProgressBar } from '../ProgressBar';
 import { Column } from '../Stack';
 import { KeyboardLayout } from './KeyboardLayout';
 
@@ -13,12 +14,24 @@ interface FormProps {
   /** If it rejects, the form says why and keeps what was typed. */
   onSubmit: () => unknown;
   width?: keyof typeof MAX_WIDTH;
+  /** For long work, how much of it is done. */
+  progress?: number;
+  /** Holds the button while what it would submit is still being worked out. */
+  isWaiting?: boolean;
 }
 
 /** The shell of every form: fields that scroll, and a main button pinned above the keyboard. */
-export function Form({ submitLabel, onSubmit, width = 'form', children }: PropsWithChildren<FormProps>) {
+export function Form({
+  submitLabel,
+  onSubmit,
+  width = 'form',
+  progress,
+  isWaiting = false,
+  children,
+}: PropsWithChildren<FormProps>) {
   const styles = useStyles();
-  const [isBusy, setIsBusy] = useState(false);
+  const [isSaving, setIsSaving] = useState(false);
+  const isBusy = isSaving || isWaiting;
   const [failure, setFailure] = useState<string | null>(null);
   // A second tap can land before the button is drawn as busy.
   const isSubmitting = useRef(false);
@@ -26,7 +39,7 @@ export function Form({ submitLabel, onSubmit, width = 'form', children }: PropsW
   async function submit() {
     if (isSubmitting.current) return;
     isSubmitting.current = true;
-    setIsBusy(true);
+    setIsSaving(true);
     setFailure(null);
     try {
       await onSubmit();
@@ -34,13 +47,14 @@ export function Form({ submitLabel, onSubmit, width = 'form', children }: PropsW
       setFailure(describeFailure(error));
     }
     isSubmitting.current = false;
-    setIsBusy(false);
+    setIsSaving(false);
   }
 
   const footer = (
     <View style={styles.footer}>
       <Column gap="sm" style={[centered(width), styles.footerContent]}>
         {failure && <Notice kind="error" message={failure} />}
+        {isBusy && progress !== undefined && <ProgressBar label={submitLabel} fraction={progress} />}
         <Button label={submitLabel} isBusy={isBusy} onPress={submit} />
       </Column>
     </View>

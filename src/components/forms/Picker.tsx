@@ -77,7 +77,7 @@ export function Picker<Value>({ children, ...choice }: PickerProps<Value>) {
 
   return (
     <>
-      {children(chosen?.label ?? String(choice.value), open)}
+      {children(chosen?.label ?? choice.placeholder ?? String(choice.value), open)}
       {isOpen && <PickerSheet {...choice} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -1,3 +1,4 @@
+import { inBatches, type OnProgress } from '@/domain/log/batches';
 import { DATA_SCHEMAS, type RowKind } from '@contract/rows';
 import type { Sql } from '../database';
 
@@ -9,22 +10,27 @@ export interface Edit {
   data: object | null;
 }
 
-/**
- * Stores edits as pending, each stamped later than the version it replaces even if the clock went back. The data goes
- * through its schema here, so whatever is read from the table can be trusted.
- */
-export async function writeEdits(sql: Sql, edits: Edit[]): Promise<void> {
-  const checked = edits.map((edit) => ({ ...edit, data: edit.data && DATA_SCHEMAS[edit.kind].parse(edit.data) }));
-  await sql.query(
-    `INSERT INTO log_rows (vehicle_id, id, kind, updated_at, pending, deleted, data)
-     SELECT value ->> 'vehicleId', value ->> 'id', value ->> 'kind', ?, 1, value ->> 'data' IS NULL, value ->> 'data'
-     FROM json_each(?) WHERE true
-     ON CONFLICT DO UPDATE SET
-       updated_at = max(excluded.updated_at, updated_at + 1),
-       pending = 1,
-       deleted = excluded.deleted,
-       data = excluded.data`,
-    [Date.now(), JSON.stringify(checked)],
+const WRITE_EDITS = `
+  INSERT INTO log_rows (vehicle_id, id, kind, updated_at, pending, deleted, data)
+  SELECT value ->> 'vehicleId', value ->> 'id', value ->> 'kind', ?, 1, value ->> 'data' IS NULL, value ->> 'data'
+  FROM json_each(?) WHERE true
+  ON CONFLICT DO UPDATE SET
+    updated_at = max(excluded.updated_at, updated_at + 1),
+    pending = 1,
+    deleted = excluded.deleted,
+    data = excluded.data`;
+
+/** Data goes through its schema on the way in, so whatever is read from the table can be trusted. */
+function checked({ kind, id, vehicleId, data }: Edit): Edit {
+  return { kind, id, vehicleId, data: data && DATA_SCHEMAS[kind].parse(data) };
+}
+
+/** Stores edits as pending, each stamped later than the version it replaces even if the clock went back. */
+export async function writeEdits(sql: Sql, edits: Edit[], onProgress?: OnProgress): Promise<void> {
+  await inBatches(
+    edits,
+    (batch) => sql.query(WRITE_EDITS, [Date.now(), JSON.stringify(batch.map(checked))]),
+    onProgress,
   );
 }
 

@@ -2,7 +2,7 @@ const ACCENTS = /[\u0300-\u036f]/g;
 
 /** Text with case and accents removed, so that "cafe" finds "Café". */
 export function fold(text: string): string {
-  return text.normalize('NFD').replace(ACCENTS, '').toLowerCase();
+  return text.normalize('NFKD').replace(ACCENTS, '').toLowerCase();
 }
 
 /** The items whose text holds every word of the query. */

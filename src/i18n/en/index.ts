@@ -6,3 +6,4 @@ export { onboarding, settings } from './settings';
 export { upgrade } from './upgrade';
 export { vehicles } from './vehicles';
 export { due, ownership, records } from './records';
+export { backup, transfer } from './transfer';

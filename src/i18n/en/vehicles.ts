@@ -3,6 +3,7 @@ export const vehicles = {
   emptyTitle: 'Add your first vehicle',
   emptyDetail: 'A name is all it takes. After two full tanks you will see its true economy.',
   add: 'Add vehicle',
+  importHistory: 'Import from another app',
   addFillUp: 'Add fill-up to {{name}}',
   summary: '{{name}}, odometer {{odometer}}, last tank {{economy}}',
   archived: 'Archived ({{count}})',

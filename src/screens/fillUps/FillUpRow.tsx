@@ -6,15 +6,7 @@ import { type FuelEntry, litersPer100Km } from '@/domain/economy/fuelHistory';
 import type { Vehicle } from '@/domain/log/entities';
 import type { EconomyUnit } from '@/domain/units/units';
 import { t } from '@/i18n';
-import {
-  formatDistance,
-  formatEconomy,
-  formatMoney,
-  formatShortDay,
-  formatUnitPrice,
-  formatVolume,
-  joinDetails,
-} from '@/i18n/format';
+import { formatEconomy, formatFillUp, formatMoney, formatShortDay } from '@/i18n/format';
 
 function badgesOf({ fillUp, verdict, isTopOff }: FuelEntry): BadgeProps[] {
   const badges: BadgeProps[] = [];
@@ -41,11 +33,7 @@ export const FillUpRow = memo(function FillUpRow({ vehicle, entry, economyUnit }
       title={formatShortDay(entry.day)}
       subtitle={fillUp.stationName}
       cost={formatMoney(fillUp.totalCost, vehicle.currency)}
-      details={joinDetails(
-        formatVolume(fillUp.liters, fillUp.quantityUnit),
-        formatUnitPrice(fillUp.pricePerUnit, vehicle.currency),
-        fillUp.odometerKm !== null && formatDistance(fillUp.odometerKm, vehicle.distanceUnit),
-      )}
+      details={formatFillUp(fillUp, vehicle)}
       figure={segment ? formatEconomy(litersPer100Km(segment), economyUnit) : undefined}
       badges={badgesOf(entry)}
       onPress={() => navigation.navigate('FillUpEditor', { vehicleId: vehicle.id, fillUpId: fillUp.id })}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Menu, MenuRow } from '@/components/Menu';
 import { useDeleteAllData } from '@/hooks/useDeleteAllData';
@@ -5,6 +6,7 @@ import { askToConfirm } from '@/store/dialog';
 
 export function DataMenu() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const deleteAllData = useDeleteAllData();
 
   async function confirmDeleteAll() {
@@ -19,6 +21,8 @@ export function DataMenu() {
 
   return (
     <Menu title={t('settings.data')}>
+      <MenuRow icon="file-csv" label={t('transfer.title')} onPress={() => navigation.navigate('ImportExport')} />
+      <MenuRow icon="archive" label={t('backup.title')} onPress={() => navigation.navigate('Backup')} />
       <MenuRow icon="trash" label={t('settings.deleteAll')} isDestructive onPress={confirmDeleteAll} />
     </Menu>
   );

@@ -24,7 +24,13 @@ export function GarageScreen({ navigation }: ScreenProps<'Vehicles'>) {
   return (
     <Screen title={t('vehicles.title')} actions={actions}>
       {garage.length === 0 ? (
-        <EmptyState icon="car" title={t('vehicles.emptyTitle')} detail={t('vehicles.emptyDetail')} action={add} />
+        <EmptyState icon="car" title={t('vehicles.emptyTitle')} detail={t('vehicles.emptyDetail')} action={add}>
+          <Button
+            preset="plain"
+            label={t('vehicles.importHistory')}
+            onPress={() => navigation.navigate('ImportExport')}
+          />
+        </EmptyState>
       ) : (
         <PageScroll>
           <DueBanner />

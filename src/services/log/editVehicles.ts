@@ -10,7 +10,7 @@ import type { DistanceUnit, VehicleData } from '@contract/rows';
 import { logEdit } from './editLogs';
 import { readStanding, requireRight } from './standing';
 
-export function vehicleEdit(id: string, data: VehicleData): Edit {
+export function vehicleEdit(id: string, data: VehicleData | null): Edit {
   return { kind: 'vehicle', id, vehicleId: id, data };
 }
 
