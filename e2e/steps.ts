@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import type {} from '../dev/browserTools';
 
 export function button(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
@@ -45,4 +44,19 @@ export async function logFillUp(page: Page, odometer: string, quantity: string) 
   await tap(page, 'Save fill-up');
   await button(page, 'Add fill-up').waitFor();
   await tap(page, 'Back');
+}
+
+export async function tapInTurn(page: Page, ...names: (string | RegExp)[]) {
+  for (const name of names) await tap(page, name);
+}
+
+/** Gives the path of the file that a button downloads. */
+export async function download(page: Page, name: string): Promise<string> {
+  const [file] = await Promise.all([page.waitForEvent('download'), tap(page, name)]);
+  return file.path();
+}
+
+export async function pickFiles(page: Page, name: string, paths: string[]) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, name)]);
+  await chooser.setFiles(paths);
 }

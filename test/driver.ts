@@ -19,6 +19,10 @@ export async function tap(name: Name, role = 'button') {
   await touch(() => fireEvent.press(control));
 }
 
+export async function tapInTurn(...names: Name[]) {
+  for (const name of names) await tap(name);
+}
+
 export function choose(name: Name) {
   return tap(name, 'radio');
 }

@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
+import { TextDecoder } from 'node:util';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { Platform } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -27,5 +27,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 80 }),
 }));
+
+// Seeing Node's Buffer, @exodus/bytes expects Node's TextDecoder too. On a phone it sees neither and uses its own.
+Object.assign(globalThis, { TextDecoder });
 
 beforeEach(() => AsyncStorage.clear());

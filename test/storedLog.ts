@@ -1,9 +1,10 @@
-import type { Database } from '@/db/database';
+import type { Database, Sql } from '@/db/database';
 import { writeEntitlement } from '@/db/entitlements';
 import { writeEdits } from '@/db/logRows/edit';
-import { readFillUps, readRecords, readVehicles } from '@/db/logRows/read';
+import { readFillUps, readLogbook, readRecords, readVehicles } from '@/db/logRows/read';
 import { writeSettings } from '@/db/settings';
 import type { FillUp, Vehicle, VehicleRecord } from '@/domain/log/entities';
+import type { Logbook } from '@/domain/log/logbook';
 import type { Settings } from '@/domain/settings/settings';
 import { logEdit } from '@/services/log/editLogs';
 import { vehicleEdit } from '@/services/log/editVehicles';
@@ -32,10 +33,16 @@ export function storeLog(database: Database, contents: LogContents) {
   });
 }
 
+async function readEveryLogbook(sql: Sql): Promise<Logbook[]> {
+  const logbooks = await Promise.all((await readVehicles(sql)).map(({ id }) => readLogbook(sql, id)));
+  return logbooks.filter((logbook) => logbook !== null);
+}
+
 /** Reads what a database holds now. */
 export function storedIn(database: Database) {
   return {
     vehicles: () => database.read(readVehicles),
+    logbooks: () => database.read(readEveryLogbook),
     fillUps: (vehicleId = VEHICLE_ID) => database.read((sql) => readFillUps(sql, vehicleId)),
     records: (vehicleId = VEHICLE_ID) => database.read((sql) => readRecords(sql, vehicleId)),
   };

@@ -103,10 +103,11 @@ export interface GarageSize {
   seed: number;
 }
 
-/** One car with as many fill-ups as asked for, over ten years. */
+/** Ten years of driving, with shorter trips where long ones would run the odometer out of digits. */
+export function largeHabits({ fillUps, seed }: GarageSize): Habits {
+  return { ...COMMUTER.habits, seed, fillUps, daysApart: 3650 / fillUps, milesPerTank: Math.min(330, 9e6 / fillUps) };
+}
+
 export function largeGarage({ fillUps, records = 50, seed }: GarageSize, newId: () => string): Edit[] {
-  return rowsOf(
-    [{ ...COMMUTER, records, habits: { ...COMMUTER.habits, seed, fillUps, daysApart: 3650 / fillUps } }],
-    newId,
-  );
+  return rowsOf([{ ...COMMUTER, records, habits: largeHabits({ fillUps, seed }) }], newId);
 }

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { aFillUp, anotherVehicle, aVehicle } from '@test/builders';
-import { enter, logFillUp, openVehicle, tap } from '@test/driver';
+import { aFillUp, anotherVehicle, aRecord, aVehicle, full, weekly } from '@test/builders';
+import { enter, logFillUp, openVehicle, tap, tapInTurn } from '@test/driver';
 import { renderApp } from '@test/renderApp';
 
 test('1. Fresh install: onboarding leads to an empty Vehicles screen', async () => {
@@ -62,6 +62,29 @@ test('6. Odometer check: a lower reading is saved only once confirmed', async ()
 
   await tap('Save anyway');
   expect(await stored.fillUps()).toHaveLength(2);
+});
+
+test('9. CSV round trip: export, delete all data and import give the same log', async () => {
+  const { stored } = await renderApp({ fillUps: weekly(full(1000), full(1500)), records: [aRecord()] });
+  const original = await stored.logbooks();
+
+  await tapInTurn('Settings', 'Import and export', 'Export fill-ups', 'Export records', 'Export vehicles', 'Back');
+  await tapInTurn('Delete all data', 'Delete everything', 'Continue', 'Start logging');
+  await tapInTurn('Import from another app', 'Choose files', 'Import');
+
+  expect(await screen.findByText('Imported')).toBeOnTheScreen();
+  expect(await stored.logbooks()).toEqual(original);
+});
+
+test('10. Backup and restore: a fill-up added since the backup is gone', async () => {
+  await renderApp({ fillUps: [aFillUp({ odometerKm: 1000 })] });
+  await tapInTurn('Settings', 'Backup', 'Create backup', 'Back', 'Back');
+  await openVehicle();
+  await logFillUp('1500', '40');
+
+  await tapInTurn('Back', 'Settings', 'Backup', 'Choose a backup', 'Restore', 'Replace', 'Back', 'Back');
+
+  expect(screen.getByRole('button', { name: /^Civic, odometer 1,000 km/ })).toBeOnTheScreen();
 });
 
 test('12. Lapsed tier: two of three vehicles turn read-only and none is lost', async () => {

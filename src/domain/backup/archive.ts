@@ -21,7 +21,7 @@ function isWhole(rows: StampedRow[]): boolean {
 }
 
 const archiveSchema = z.object({
-  createdAt: z.iso.datetime(),
+  createdAt: z.iso.datetime({ offset: true }),
   settings: settingsSchema,
   rows: z.array(rowSchema).refine(isWhole),
 });
@@ -33,7 +33,8 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw new Refusal(text.slice(0, 100).includes(ARCHIVE_FORMAT.format) ? 'backupTruncated' : 'backupForeign');
+    if (!text.slice(0, 100).includes(ARCHIVE_FORMAT.format)) throw new Refusal('backupForeign');
+    throw new Refusal(text.trimEnd().endsWith(']}') ? 'backupDamaged' : 'backupTruncated');
   }
 }
 

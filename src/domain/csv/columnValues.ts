@@ -48,8 +48,30 @@ export function moneyFieldOf(amounts: number[], quantities: number[]): 'total' |
   return unsteadiness(amounts) < unsteadiness(perUnit) / 2 ? 'price' : 'total';
 }
 
+/** How many times the total quantity × price usually comes to, or 0 if no row has all three. */
+function timesTotal(prices: number[], quantities: number[], totals: number[]): number {
+  return median(positive(prices.map((price, row) => (price * (quantities[row] ?? 0)) / (totals[row] ?? 0))));
+}
+
+/** Whether quantity × price gives the total, with the price in whole units or in cents. */
+export function multipliesOut(prices: number[], quantities: number[], totals: number[]): boolean {
+  const times = timesTotal(prices, quantities, totals);
+  return [1, 100].some((scale) => Math.abs(times / scale - 1) < 0.01);
+}
+
+/** Stricter than `distanceField`, for a column whose header says nothing: it must climb a tankful at a time. */
+export function climbsLikeOdometer(sample: number[]): boolean {
+  const values = positive(sample);
+  const steps = values.slice(1).map((value, index) => value - (values[index] ?? 0));
+  const direction = Math.sign(median(steps));
+  const tankfuls = steps.filter(
+    (step) => step * direction > HIGHEST_USUAL_ECONOMY && step * direction < LONGEST_USUAL_TRIP,
+  );
+  return steps.length >= 2 && tankfuls.length >= 0.8 * steps.length;
+}
+
 export function isInCents(prices: number[], quantities: number[], totals: number[], currency: string): boolean {
-  const overTotal = positive(prices.map((price, row) => (price * (quantities[row] ?? 0)) / (totals[row] ?? 0)));
-  if (overTotal.length > 0) return Math.abs(median(overTotal) - 100) < 20;
+  const times = timesTotal(prices, quantities, totals);
+  if (times > 0) return Math.abs(times - 100) < 20;
   return CURRENCIES_PRICED_IN_CENTS.includes(currency) && median(positive(prices)) > 30;
 }

@@ -1,11 +1,19 @@
 import { median } from '@/domain/numbers/arithmetic';
 import { meaningOf } from '@/domain/text/phrases';
-import { distanceField, isInCents, moneyFieldOf, sampleCells, sampleNumbers } from './columnValues';
+import {
+  climbsLikeOdometer,
+  distanceField,
+  isInCents,
+  moneyFieldOf,
+  multipliesOut,
+  sampleCells,
+  sampleNumbers,
+} from './columnValues';
 import { type Columns, type CsvField, headerKey } from './fields';
 import type { Layout } from './layouts';
 import { markInLargeNumber } from './numbers';
 import { looksLikeDate, type Table } from './tables';
-import { FACT_HEADERS, LOG_HEADERS, type VagueField } from './vocabulary';
+import { FACT_HEADERS, LOG_HEADERS, MONEY_WORDS, type VagueField } from './vocabulary';
 
 function isVague(field: string | null): field is VagueField {
   return field?.startsWith('some') ?? false;
@@ -30,6 +38,10 @@ function byPosition(table: Table): Columns {
   return columns;
 }
 
+function freeColumn(columns: Columns, fits: (column: number) => boolean): number {
+  return columns.findIndex((field, column) => field === null && fits(column));
+}
+
 function byValues(vague: VagueField, table: Table, column: number, columns: Columns): CsvField | null {
   const values = sampleNumbers(table, column);
   const hasNumbers = values.some(Boolean);
@@ -38,7 +50,14 @@ function byValues(vague: VagueField, table: Table, column: number, columns: Colu
   if (vague === 'someDistance') return distanceField(sampleNumbers(table, column, markInLargeNumber));
   if (columns.includes('total')) return vague === 'someAmount' ? 'quantity' : 'price';
   if (columns.includes('price') || columns.includes('priceInCents')) return 'total';
-  return moneyFieldOf(values, sampleNumbers(table, columns.indexOf('quantity')));
+
+  const quantities = sampleNumbers(table, columns.indexOf('quantity'));
+  const hasTotalElsewhere =
+    freeColumn(
+      columns,
+      (other) => other !== column && multipliesOut(values, quantities, sampleNumbers(table, other)),
+    ) >= 0;
+  return hasTotalElsewhere ? 'price' : moneyFieldOf(values, quantities);
 }
 
 /** Suggests a field for each column: by position, then by header, then by values. The first claim on a field wins. */
@@ -65,7 +84,26 @@ export function suggestColumns(table: Table, layout: Layout, currency: string): 
   if (table.section?.holds === 'facts' || layout.isLiteral) return columns;
   claim(
     'date',
-    columns.findIndex((field, column) => field === null && sampleCells(table, column).some(looksLikeDate)),
+    freeColumn(columns, (column) => sampleCells(table, column).some(looksLikeDate)),
+  );
+  claim(
+    'total',
+    freeColumn(columns, (column) =>
+      multipliesOut(valuesOf('price'), valuesOf('quantity'), sampleNumbers(table, column)),
+    ),
+  );
+  claim(
+    'quantity',
+    freeColumn(columns, (column) => multipliesOut(valuesOf('price'), sampleNumbers(table, column), valuesOf('total'))),
+  );
+  claim(
+    'odometer',
+    freeColumn(
+      columns,
+      (column) =>
+        !MONEY_WORDS.test(table.headers[column] ?? '') &&
+        climbsLikeOdometer(sampleNumbers(table, column, markInLargeNumber)),
+    ),
   );
   if (columns.includes('price') && isInCents(valuesOf('price'), valuesOf('quantity'), valuesOf('total'), currency)) {
     columns[columns.indexOf('price')] = 'priceInCents';

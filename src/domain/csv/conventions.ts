@@ -27,6 +27,7 @@ export function cellsOf(tables: MappedTable[], ...fields: CsvField[]): string[] 
 
 export interface DecimalMarks {
   amounts: DecimalMark;
+  quantities: DecimalMark;
   /** Judged apart, because "47,671" on an odometer is thousands even beside decimal commas. */
   readings: DecimalMark;
 }
@@ -46,12 +47,14 @@ export function decimalMarksOf(tables: MappedTable[], { isLiteral }: Layout): De
   );
   if (isLiteral) {
     const mark = commonest([...amounts, ...readings].map(markInSmallNumber)) ?? '.';
-    return { amounts: mark, readings: mark };
+    return { amounts: mark, quantities: mark, readings: mark };
   }
+  const inQuantities = commonest(cellsOf(tables, 'quantity').map(markInSmallNumber));
   return {
+    quantities: inQuantities ?? '.',
     amounts:
       commonest(amounts.map(provenMark)) ??
-      commonest(cellsOf(tables, 'quantity').map(markInSmallNumber)) ??
+      inQuantities ??
       commonest(cellsOf(tables, 'total').map(markInLargeNumber)) ??
       commonest(cellsOf(tables, 'price').map(markInSmallNumber)) ??
       '.',

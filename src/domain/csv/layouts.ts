@@ -152,6 +152,7 @@ const APP_LAYOUTS: Layout[] = [
       expenses: 'category',
     },
   },
+  { app: 'Spritmonitor', signature: /;kostenart;|;cost type;total price/, dateOrder: 'dmy', escapedQuote: '\\"' },
   { app: 'LubeLogger', signature: /isfilltofull/, tagSeparator: ' ' },
   { app: 'Tracktor', signature: /missed ?last/, headers: { rate: 'price', mileage: null } },
 ];

@@ -81,6 +81,17 @@ function statedIn<Meaning>(texts: string[], phrases: Phrases<Meaning>): Meaning 
   return commonest(texts.map((text) => meaningOf(text.replaceAll('_', ' '), phrases)));
 }
 
+/** A sheet that works out miles per gallon, and never mentions kilometers, is kept in miles. */
+function impliedDistance(tables: MappedTable[]): DistanceUnit | null {
+  const headers = tables.flatMap((table) => table.headers).join(' ');
+  return /mpg|miles/i.test(headers) && !/km|kilom/i.test(headers) ? 'mi' : null;
+}
+
+/** Headers name a currency in any case, and at their end: "amount_eur", "Cost in euros". */
+function withCurrencyCode(header: string): string {
+  return header.replace(/euros?/i, 'EUR').replace(/[a-z]+\W*$/i, (word) => word.toUpperCase());
+}
+
 function statedVolume(tables: MappedTable[], distanceUnit: DistanceUnit | null): StatedVolume | null {
   const stated = statedIn(
     [...headersOf(tables, 'quantity', 'tankCapacity'), ...cellsOf(tables, 'volumeUnit', 'quantity')],
@@ -121,7 +132,7 @@ export function openSheet({ name, bytes, choices }: CsvFile, settings: Settings)
   if (dates.ambiguous && !choices.dateOrder) questions.push({ about: 'dateOrder', example: dates.ambiguous });
 
   const distanceTexts = [...headersOf(tables, 'odometer', 'trip'), ...cellsOf(tables, 'distanceUnit', 'odometer')];
-  const distanceUnit = choices.distanceUnit ?? statedIn(distanceTexts, DISTANCE_WORDS);
+  const distanceUnit = choices.distanceUnit ?? statedIn(distanceTexts, DISTANCE_WORDS) ?? impliedDistance(tables);
   const facts = tables.filter(({ holds }) => holds === 'facts');
   const currencyOf = (texts: string[]) => commonest(texts.map((cell) => currencyIn(cell, settings.currency)));
 
@@ -135,6 +146,7 @@ export function openSheet({ name, bytes, choices }: CsvFile, settings: Settings)
     marks: decimalMarksOf(tables, layout),
     dateOrder: choices.dateOrder ?? dates.order,
     volumeUnit: choices.volumeUnit ?? volumeUnitFor(statedVolume(tables, distanceUnit), settings.volumeUnit),
-    currency: currencyOf(cellsOf(facts, 'currency')) ?? currencyOf(headersOf(tables, 'total', 'price')),
+    currency:
+      currencyOf(cellsOf(facts, 'currency')) ?? currencyOf(headersOf(tables, 'total', 'price').map(withCurrencyCode)),
   };
 }

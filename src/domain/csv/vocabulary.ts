@@ -26,6 +26,7 @@ export const LOG_HEADERS: Phrases<CsvField | VagueField | null> = [
   ['date', /date\b|^date|\b(datum|data|dato|fecha|timestamp|дата)\b|^(day|when|jour|дата)$/],
   ['time', /^(time|zeit|uhrzeit|heure|hora)$/],
   ['tank', /^tank ?number$/],
+  ['type', /^(record |entry |cost |expense )?type$|^kostenart$/],
   ['lat', /latitude|^lat$/],
   ['lng', /longitude|^(lng|lon|long)$/],
   ['priceInCents', /pence|cents|^[pc]\/l/],
@@ -51,12 +52,11 @@ export const LOG_HEADERS: Phrases<CsvField | VagueField | null> = [
   ['grade', /grade|octane|(fuel|gas) ?type|type of fuel|sorte/],
   ['someFuel', /^(fuel|gas|gasoline|petrol|diesel|kraftstoff|carburant|combustible)$/],
   [null, /\b(station ?id|city|state|country|street|postal)\b/],
-  ['station', /station|brand|location|place|^where$|tankstelle|gasolinera|posto/],
+  ['station', /station|brand|company|location|place|^where$|tankstelle|gasolinera|posto/],
   ['vendor', /vendor|shop|garage|mechanic|center|centre|provider|werkstatt/],
   ['vehicle', /^(vehicle|car)( ?name)?$|^(fahrzeug|vehicule|veh?iculo|auto)$/],
   ['tags', /^(tags?|labels?)$/],
   ['notes', /note|comment|remark|memo|bemerkung|notiz|nota|observa/],
-  ['type', /^(record |entry )?type$/],
   ['parts', /^parts?\b/],
   ['category', /description|service|categor|title|item|work|repair|maintenance|expense/],
 ];
@@ -115,3 +115,4 @@ export const TYPE_WORDS: Phrases<RowMeaning> = [
 ];
 
 export const SUMMARY_LABEL = /^((sub|grand )?totals?|sum|summe|gesamt|average|avg|mean)\b/i;
+export const MONEY_WORDS = /cost|spen[dt]|paid|price/i;

@@ -1,10 +1,11 @@
 import type { CsvField } from '@/domain/csv/fields';
 import { isUndecoded, type Line } from '@/domain/csv/lines';
-import { readNumber } from '@/domain/csv/numbers';
+import { provenMark, readNumber } from '@/domain/csv/numbers';
 import type { CsvSheet, SheetTable } from '@/domain/csv/sheet';
 import { YES_OR_NO } from '@/domain/csv/vocabulary';
 import { meaningOf } from '@/domain/text/phrases';
 import { readDay } from '@/domain/time/writtenDate';
+import { LIMITS } from '@contract/limits';
 
 export type SkipCause =
   | 'encoding'
@@ -56,12 +57,17 @@ export function cellReader(table: SheetTable, sheet: CsvSheet) {
     const column = columns.get(field);
     const cell = column === undefined ? '' : (cells[column] ?? '');
     const codes = sheet.layout.codes?.[field];
-    return codes && Object.hasOwn(codes, cell) ? (codes[cell] ?? '') : cell;
+    if (!codes) return cell;
+    const code = cell.replace(/[.,]0+$/, '');
+    return Object.hasOwn(codes, code) ? (codes[code] ?? '') : cell;
   }
 
   function number(field: CsvField, mark = sheet.marks.amounts): number | null {
-    const value = readNumber(text(field), mark);
-    return value === null || (value >= 0 && value < Infinity) ? value : fail('badNumber', text(field));
+    const cell = text(field);
+    const byFile = readNumber(cell, mark);
+    // The file's mark settles what could be read two ways. A cell that only the other mark can read is no doubt.
+    const value = Number.isNaN(byFile) ? readNumber(cell, provenMark(cell) ?? mark) : byFile;
+    return value === null || (value >= 0 && value <= LIMITS.money) ? value : fail('badNumber', cell);
   }
 
   function day(field: CsvField): string | null {

@@ -69,7 +69,7 @@ export function readTimestamp(row: CellReader): string | null {
 
 function readPurchase(row: CellReader, currency: string): FuelPurchase | null {
   const cents = row.number('priceInCents');
-  const quantity = row.number('quantity');
+  const quantity = row.number('quantity', row.sheet.marks.quantities);
   const totalCost = readMoney(row, 'total', currency);
   const pricePerUnit = cents === null ? row.number('price') : Big(cents).div(100).toNumber();
 

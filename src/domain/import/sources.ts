@@ -22,7 +22,7 @@ export interface Source {
 /** A remark, a row of totals, or anything else that has neither a date nor an entry's figures. */
 function isAside({ text, table }: CellReader, line: Line): boolean {
   if (table.holds === 'facts' || line.isRunOn || /^\d/.test(text('date')) || looksLikeDate(text('date'))) return false;
-  return !/\d/.test(text('quantity') + text('total')) || line.cells.some((cell) => SUMMARY_LABEL.test(cell));
+  return !/[1-9]/.test(text('quantity') + text('total')) || line.cells.some((cell) => SUMMARY_LABEL.test(cell));
 }
 
 function linesOf(sheet: CsvSheet) {

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { DAY_MS } from '@/domain/time/calendar';
 import { aRecord, aVehicle, daysFromNow, VEHICLE_ID } from '@test/builders';
-import { choose, enter, openVehicle, tap, turn } from '@test/driver';
+import { choose, enter, openVehicle, tap, tapInTurn, turn } from '@test/driver';
 import { fakeReminders } from '@test/fakeReminders';
 import { renderApp } from '@test/renderApp';
 
@@ -121,7 +121,7 @@ describe('reminders', () => {
     const thisMonth = () => reminders.scheduled().filter(({ at }) => at < Date.now() + 30 * DAY_MS);
     expect(thisMonth()).toHaveLength(2);
 
-    for (const name of taps) await tap(name);
+    await tapInTurn(...taps);
 
     await waitFor(() => expect(thisMonth()).toEqual([]));
   });
