@@ -2,7 +2,9 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist } from 'expo/config-plugins';
 import { APP_ID } from './contract/store';
-import { version } from './package.json';
+import { CONFIG } from './src/config';
+
+const { version, googleMapsKeys } = CONFIG;
 
 const NAVY = '#0D1527';
 
@@ -32,6 +34,7 @@ const config: ExpoConfig = {
   plugins: [
     'expo-iap',
     'expo-sqlite',
+    ['react-native-maps', { iosGoogleMapsApiKey: googleMapsKeys.ios, androidGoogleMapsApiKey: googleMapsKeys.android }],
     'expo-localization',
     ['expo-notifications', { icon: `${__dirname}/assets/notification.png`, color: '#D97706' }],
     '@react-native-community/datetimepicker',

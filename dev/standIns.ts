@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '@/services/services';
 import { fakeBilling, type Plan } from '@test/fakeBilling';
+import { KeylessMap } from '@test/KeylessMap';
 import { demoGarage } from './demo/demoGarage';
 import { seedEmptyLog } from './demo/seed';
 
@@ -18,6 +19,7 @@ export function withStandIns(real: Services): Services {
   return {
     ...real,
     billing: lastingFakeBilling(),
+    ClusterMap: real.ClusterMap ?? KeylessMap,
     async openDatabase(onBlocked) {
       const database = await real.openDatabase(onBlocked);
       if (IS_DEMO) await seedEmptyLog(database, demoGarage(real.newId));

@@ -60,3 +60,10 @@ export async function pickFiles(page: Page, name: string, paths: string[]) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, name)]);
   await chooser.setFiles(paths);
 }
+
+/** From Vehicles and back to it. */
+export async function buyPlus(page: Page) {
+  await tapInTurn(page, 'Settings', /^Plan/, /^Buy/);
+  await page.getByText('Your plan: Brimlog Plus').waitFor();
+  await tapInTurn(page, 'Back', 'Back');
+}

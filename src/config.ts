@@ -4,4 +4,9 @@ import { version } from '../package.json';
 export const CONFIG = {
   version,
   supportEmail: process.env.EXPO_PUBLIC_SUPPORT_EMAIL ?? 'support@brimlog.app',
+  googleMapsKeys: {
+    ios: process.env.EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY,
+    android: process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY,
+    web: process.env.EXPO_PUBLIC_GOOGLE_MAPS_WEB_KEY,
+  },
 };

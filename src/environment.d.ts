@@ -5,6 +5,6 @@ declare module '*.png' {
 
 declare namespace NodeJS {
   interface ProcessEnv {
-    EXPO_PUBLIC_SUPPORT_EMAIL?: string;
+    [name: `EXPO_PUBLIC_${string}`]: string | undefined;
   }
 }

@@ -8,7 +8,9 @@ import { App } from '../App';
 import { letTimePass } from './driver';
 import { fakeBilling } from './fakeBilling';
 import { fakeFiles } from './fakeFiles';
+import { fakeNetwork } from './fakeNetwork';
 import { fakeReminders } from './fakeReminders';
+import { KeylessMap } from './KeylessMap';
 import { emptyDatabase } from './sqlite';
 import { type LogContents, storedIn, storeLog } from './storedLog';
 
@@ -37,6 +39,8 @@ export async function renderApp({ isFreshInstall = false, ...setup }: Setup = {}
     billing,
     reminders,
     files,
+    network: fakeNetwork(),
+    ClusterMap: KeylessMap,
     ...setup.services,
   };
 

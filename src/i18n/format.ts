@@ -1,6 +1,6 @@
 import { moneyDecimals, priceDecimals, toMajorUnits } from '@/domain/money/money';
 import { dayOf, today } from '@/domain/time/calendar';
-import { economyIn, type EconomyUnit, fromMetric } from '@/domain/units/units';
+import { economyIn, type EconomyUnit, fromMetric, toMetric } from '@/domain/units/units';
 import type { DistanceUnit, FillUpData, VehicleData, VolumeUnit } from '@contract/rows';
 import { DEVICE_REGION } from './region';
 import { t } from '.';
@@ -103,4 +103,26 @@ export function formatFillUp(fillUp: FillUpData, { currency, distanceUnit }: Veh
     formatUnitPrice(fillUp.pricePerUnit, currency),
     fillUp.odometerKm !== null && formatDistance(fillUp.odometerKm, distanceUnit),
   );
+}
+
+export function formatShortMonth(month: string, { withYear = false } = {}): string {
+  return dates({ month: 'short', year: withYear ? 'numeric' : undefined }).format(new Date(`${month}-01`));
+}
+
+export function formatRoundMoney(minorUnits: number, currency: string): string {
+  return formatCurrency(toMajorUnits(minorUnits, currency), currency, 0);
+}
+
+export function formatCostPerDistance(minorUnitsPerKm: number | null, currency: string, unit: DistanceUnit): string {
+  if (minorUnitsPerKm === null) return UNKNOWN;
+  const amount = toMajorUnits(minorUnitsPerKm * toMetric(1, unit), currency);
+  return `${formatCurrency(amount, currency, 2)} / ${t(`units.${unit}`)}`;
+}
+
+export function formatPricePer(unit: VolumeUnit, perLiter: number | null, currency: string): string {
+  return perLiter === null ? UNKNOWN : formatUnitPrice(perLiter * toMetric(1, unit), currency);
+}
+
+export function formatPercent(share: number): string {
+  return `${formatNumber(Math.abs(share) * 100)}%`;
 }

@@ -1,6 +1,8 @@
 import { DefaultTheme, NavigationContainer, type Theme, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState } from 'react';
+import { AnalyticsScreen } from '@/screens/analytics/AnalyticsScreen';
+import { MapScreen } from '@/screens/analytics/MapScreen';
 import { BackupScreen } from '@/screens/backup/BackupScreen';
 import { FillUpEditorScreen } from '@/screens/fillUps/FillUpEditorScreen';
 import { ImportExportScreen } from '@/screens/importExport/ImportExportScreen';
@@ -53,6 +55,8 @@ export function ScreenStack() {
             <Stack.Screen name="RecordEditor" component={RecordEditorScreen} />
             <Stack.Screen name="ArchiveVehicle" component={ArchiveScreen} />
             <Stack.Screen name="Ownership" component={OwnershipScreen} />
+            <Stack.Screen name="Analytics" component={AnalyticsScreen} />
+            <Stack.Screen name="Map" component={MapScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="ImportExport" component={ImportExportScreen} />
             <Stack.Screen name="Backup" component={BackupScreen} />

@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Page } from '@/components/Page';
 import { Touchable } from '@/components/Touchable';
 import type { Logbook } from '@/domain/log/logbook';
+import { StatsTab } from '@/screens/analytics/StatsTab';
 import { FuelTab } from '@/screens/fillUps/FuelTab';
 import { RecordsTab } from '@/screens/records/RecordsTab';
 import { SPACE } from '@/theme/scale';
@@ -18,6 +19,7 @@ const Tabs = createBottomTabNavigator<VehicleTabRoutes>();
 const TABS = [
   { name: 'Fuel', icon: 'gas-pump', label: 'fillUps.tab', Content: FuelTab },
   { name: 'Records', icon: 'tools', label: 'records.tab', Content: RecordsTab },
+  { name: 'Stats', icon: 'chart-line', label: 'analytics.tab', Content: StatsTab },
 ] as const;
 
 /** Our own bar, because it grows with large text where the library's has a fixed height. */

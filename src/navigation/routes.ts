@@ -1,7 +1,8 @@
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+import type { Period } from '@/domain/analytics/period';
 import type { PaidFeature } from '@/domain/tier/entitlement';
 
-export type VehicleTabRoutes = { Fuel: undefined; Records: undefined };
+export type VehicleTabRoutes = { Fuel: undefined; Records: undefined; Stats: undefined };
 
 export type Routes = {
   Onboarding: undefined;
@@ -13,6 +14,8 @@ export type Routes = {
   RecordEditor: { vehicleId: string; recordId?: string; followsId?: string };
   VehicleEditor: { vehicleId?: string } | undefined;
   FillUpEditor: { vehicleId: string; fillUpId?: string };
+  Analytics: undefined;
+  Map: Period & { vehicleId?: string };
   Settings: undefined;
   ImportExport: undefined;
   Backup: undefined;

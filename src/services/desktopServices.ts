@@ -1,5 +1,8 @@
 import { randomUUID } from 'expo-crypto';
+import { lazy } from 'react';
+import { CONFIG } from '@/config';
 import { desktopFiles } from './files/desktopFiles';
+import { deviceNetwork } from './network';
 import type { Services } from './services';
 import { openDeviceDatabase } from './sqlite/connect';
 import { claimDatabaseForTab } from './sqlite/tabLock';
@@ -11,5 +14,7 @@ export function desktopServices(): Services {
     billing: null,
     reminders: null,
     files: desktopFiles,
+    network: deviceNetwork,
+    ClusterMap: CONFIG.googleMapsKeys.web ? lazy(() => import('@/components/map/DesktopMap')) : null,
   };
 }

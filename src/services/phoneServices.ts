@@ -1,6 +1,10 @@
 import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+import { PhoneMap } from '@/components/map/PhoneMap';
+import { CONFIG } from '@/config';
 import { storeBilling } from './billing/storeBilling';
 import { phoneFiles } from './files/phoneFiles';
+import { deviceNetwork } from './network';
 import { localNotifications } from './reminders/localNotifications';
 import type { Services } from './services';
 import { openDeviceDatabase } from './sqlite/connect';
@@ -12,5 +16,7 @@ export function phoneServices(): Services {
     billing: storeBilling(),
     reminders: localNotifications(),
     files: phoneFiles,
+    network: deviceNetwork,
+    ClusterMap: Platform.select(CONFIG.googleMapsKeys) ? PhoneMap : null,
   };
 }

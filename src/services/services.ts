@@ -1,6 +1,9 @@
+import type { ComponentType } from 'react';
+import type { ClusterMapProps } from '@/components/map/ClusterPin';
 import type { Database } from '@/db/database';
 import type { Billing } from './billing/billing';
 import type { Files } from './files/files';
+import type { Network } from './network';
 import type { Reminders } from './reminders/reminders';
 
 /** Everything that touches a device, a store or a network. An entry point builds these and hands them to the app. */
@@ -13,4 +16,7 @@ export interface Services {
   /** Null on desktop, which has the banner alone. */
   reminders: Reminders | null;
   files: Files;
+  network: Network;
+  /** Null in a build that has no Google Maps key. */
+  ClusterMap: ComponentType<ClusterMapProps> | null;
 }

@@ -13,7 +13,6 @@ const NEUTRALS = {
     outline: '#64748B',
     good: '#22C55E',
     bad: '#F98080',
-    info: '#38BDF8',
   },
   light: {
     page: '#F4F4F5',
@@ -25,7 +24,6 @@ const NEUTRALS = {
     outline: '#858C99',
     good: '#166534',
     bad: '#B91C1C',
-    info: '#0369A1',
   },
 };
 
@@ -49,7 +47,10 @@ export function paletteFor(scheme: Scheme, accent: Appearance['accent']) {
     dark: { accent: bright, accentText: bright, accentOnTint: bright },
     light: { accent: full, accentText: deep, accentOnTint: deepest },
   };
-  return { ...NEUTRALS[scheme], ...EITHER_SCHEME, ...accents[scheme], heroStart: pale, heroEnd: full };
+  // The second chart colour has to differ from the accent.
+  const second = SHADES[accent === 'sky' ? 'amber' : 'sky'];
+  const info = scheme === 'dark' ? second.bright : second.deepest;
+  return { ...NEUTRALS[scheme], ...EITHER_SCHEME, ...accents[scheme], info, heroStart: pale, heroEnd: full };
 }
 
 export type Palette = ReturnType<typeof paletteFor>;

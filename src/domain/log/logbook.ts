@@ -1,7 +1,6 @@
 import { fillUpsExcept, type FuelHistory, fuelHistory, historyWith } from '@/domain/economy/fuelHistory';
 import { sumOf } from '@/domain/numbers/arithmetic';
 import { compareText } from '@/domain/text/compare';
-import { earliestDay } from '@/domain/time/calendar';
 import type { RecordData } from '@contract/rows';
 import type { FillUp, Vehicle, VehicleRecord } from './entities';
 
@@ -47,6 +46,6 @@ export function recordSpend(records: RecordData[]): number {
   return sumOf(records, (record) => record.cost);
 }
 
-export function firstLoggedDay({ history, records }: Logbook): string | null {
-  return earliestDay(history.entries[0]?.day, records[0]?.at);
+export function isEmpty({ history, records }: Logbook): boolean {
+  return history.entries.length === 0 && records.length === 0;
 }

@@ -6,7 +6,7 @@ export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => num
 
 /** The middle value, or 0 for no values. */
 export function median(values: number[]): number {
-  const sorted = Float64Array.from(values).sort();
+  const sorted = new Float64Array(values).sort();
   const middle = (sorted.length - 1) / 2;
   return ((sorted[Math.floor(middle)] ?? 0) + (sorted[Math.ceil(middle)] ?? 0)) / 2;
 }

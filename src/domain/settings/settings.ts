@@ -16,6 +16,8 @@ export const settingsSchema = z.object({
   accent: z.enum(ACCENTS),
   /** The vehicle that stays editable on the free tier. Null means the oldest. */
   editableVehicleId: z.string().nullable(),
+  /** The state whose average fuel price to compare with. Null means the national average. */
+  usState: z.string().nullable(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -45,6 +47,7 @@ export function defaultSettings(region: string): Settings {
     ...unitsFor(region),
     ...FREE_APPEARANCE,
     editableVehicleId: null,
+    usState: null,
     currency: currency && isCurrency(currency) ? currency : 'USD',
   };
 }

@@ -56,3 +56,16 @@ export function monthsBetween(from: string, to: string): number {
 export function earliestDay(...days: (string | null | undefined)[]): string | null {
   return days.filter(Boolean).sort()[0] ?? null;
 }
+
+/** Months since year 0, so that months can be counted by subtraction. */
+export function monthNumber(month: string): number {
+  return Number(month.slice(0, 4)) * 12 + Number(month.slice(5, 7)) - 1;
+}
+
+export function monthsFrom(first: string, last: string): string[] {
+  const months: string[] = [];
+  for (let number = monthNumber(first); number <= monthNumber(last); number++) {
+    months.push(`${Math.floor(number / 12)}-${String((number % 12) + 1).padStart(2, '0')}`.padStart(7, '0'));
+  }
+  return months;
+}

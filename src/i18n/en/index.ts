@@ -7,3 +7,4 @@ export { upgrade } from './upgrade';
 export { vehicles } from './vehicles';
 export { due, ownership, records } from './records';
 export { backup, transfer } from './transfer';
+export { analytics, map } from './analytics';

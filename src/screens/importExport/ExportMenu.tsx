@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Menu, MenuChoice, MenuRow } from '@/components/Menu';
 import { useExport } from '@/hooks/useExport';
 import { useGarage } from '@/hooks/useGarage';
+import { vehicleOptions } from '../vehicles/vehicleOptions';
 
 const KINDS = [
   ['fillUps', 'gas-pump'],
@@ -15,10 +16,7 @@ export function ExportMenu() {
   const garage = useGarage();
   const [vehicleId, setVehicleId] = useState<string | null>(null);
   const exportCsv = useExport(garage.filter(({ id }) => vehicleId === null || id === vehicleId));
-  const options = [
-    { value: null, label: t('transfer.allVehicles') },
-    ...garage.map(({ id, name }) => ({ value: id, label: name })),
-  ];
+  const options = [{ value: null, label: t('transfer.allVehicles') }, ...vehicleOptions(garage)];
 
   if (garage.length === 0) return null;
   return (

@@ -6,12 +6,13 @@ import { importableInto, NEW_VEHICLE } from '@/domain/import/targets';
 import { useGarage } from '@/hooks/useGarage';
 import { useSettings } from '@/hooks/useSettings';
 import { formatFullDay, formatMoney, formatVolume, joinDetails } from '@/i18n/format';
+import { vehicleOptions } from '../vehicles/vehicleOptions';
 
 /** What the files hold for one vehicle, and, before the import, a choice of where it goes. */
 export function ImportTotals({ plan, onSendTo }: { plan: VehiclePlan; onSendTo?: (target: string) => void }) {
   const { t } = useTranslation();
   const { volumeUnit } = useSettings();
-  const vehicles = importableInto(useGarage()).map(({ id, name }) => ({ value: id, label: name }));
+  const vehicles = vehicleOptions(importableInto(useGarage()));
   const totals = useMemo(() => totalsOf(plan.logs), [plan.logs]);
   const { firstDate, lastDate } = totals;
   const { currency, name } = plan.after;

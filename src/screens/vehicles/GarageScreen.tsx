@@ -19,7 +19,14 @@ export function GarageScreen({ navigation }: ScreenProps<'Vehicles'>) {
   const archived = garage.filter((vehicle) => vehicle.status === 'archived');
   const add = { label: t('vehicles.add'), onPress: () => ifRoom(() => navigation.navigate('VehicleEditor')) };
 
-  const actions = <IconButton icon="cog" label={t('settings.title')} onPress={() => navigation.navigate('Settings')} />;
+  const actions = (
+    <>
+      {garage.length > 0 && (
+        <IconButton icon="chart-bar" label={t('analytics.title')} onPress={() => navigation.navigate('Analytics')} />
+      )}
+      <IconButton icon="cog" label={t('settings.title')} onPress={() => navigation.navigate('Settings')} />
+    </>
+  );
 
   return (
     <Screen title={t('vehicles.title')} actions={actions}>

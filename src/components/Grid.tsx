@@ -1,0 +1,20 @@
+import { Children, type PropsWithChildren } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Row } from './Stack';
+
+/** As many cells across as have room. Large text leaves room for fewer. */
+export function Grid({ minWidth, children }: PropsWithChildren<{ minWidth: number }>) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Row wrap gap="md" style={styles.grid}>
+      {Children.map(Children.toArray(children), (cell) => (
+        <View style={[styles.cell, { flexBasis: minWidth * fontScale }]}>{cell}</View>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { alignItems: 'stretch' },
+  cell: { flexGrow: 1, flexShrink: 1 },
+});
