@@ -34,6 +34,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-iap',
     'expo-sqlite',
+    // Its own backup rules would leave the database out of the phone's backup.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['react-native-maps', { iosGoogleMapsApiKey: googleMapsKeys.ios, androidGoogleMapsApiKey: googleMapsKeys.android }],
     'expo-localization',
     ['expo-notifications', { icon: `${__dirname}/assets/notification.png`, color: '#D97706' }],

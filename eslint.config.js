@@ -51,5 +51,9 @@ module.exports = defineConfig(
   forbidImports(['*.ts', '*.tsx', 'src/**'], standIns),
   forbidImports(['src/screens/**', 'src/components/**'], standIns, { group: ['@/db/*'], message: 'Use a hook.' }),
   forbidImports(['src/db/**', 'src/services/*/**'], standIns, react),
+  forbidImports(['server/**'], standIns, {
+    group: ['@/*', '../../../*'],
+    message: 'The server shares only contract/.',
+  }),
   forbidImports(['src/domain/**', 'contract/**'], standIns, react, platform),
 );

@@ -24,7 +24,12 @@ function phoneProject(platform) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    { ...shared, displayName: 'Node', testMatch: ['**/__tests__/*.test.ts'] },
+    {
+      ...shared,
+      displayName: 'Node',
+      transform: { '\\.m?[jt]s$': 'babel-jest' },
+      testMatch: ['**/__tests__/*.test.ts'],
+    },
     phoneProject('ios'),
     phoneProject('android'),
   ],

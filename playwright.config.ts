@@ -26,6 +26,7 @@ export default defineConfig({
       url: APP_URL,
       timeout: 600_000,
       reuseExistingServer: !process.env.CI,
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 5000 },
     },
   ],
   projects: [

@@ -98,22 +98,27 @@ export const idSchema = z.string().regex(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12
 /** Far beyond any wrong clock, yet leaving room for every later edit to be stamped higher. */
 const LAST_STAMP = 2 ** 50;
 
-function rowOf<Kind extends RowKind>(kind: Kind) {
-  return z.object({
-    kind: z.literal(kind),
-    id: idSchema,
-    vehicleId: idSchema,
-    updatedAt: z.int().min(0).max(LAST_STAMP),
-    deleted: z.boolean(),
-    /** The account that added the row, as the server recorded it. */
-    createdBy: idSchema.nullable().default(null),
-    data: z.nullable(DATA_SCHEMAS[kind]),
-  });
+const stampSchema = z.object({
+  id: idSchema,
+  vehicleId: idSchema,
+  updatedAt: z.int().min(0).max(LAST_STAMP),
+  deleted: z.boolean(),
+  /** The account that added the row, as the server recorded it. */
+  createdBy: idSchema.nullable().default(null),
+});
+
+export function rowSchemaWith<Extra extends z.ZodRawShape>(extra: Extra) {
+  const stamp = { ...stampSchema.shape, ...extra };
+  return z.discriminatedUnion('kind', [
+    z.object({ ...stamp, kind: z.literal('vehicle'), data: vehicleSchema.nullable() }),
+    z.object({ ...stamp, kind: z.literal('fillUp'), data: fillUpSchema.nullable() }),
+    z.object({ ...stamp, kind: z.literal('record'), data: recordSchema.nullable() }),
+  ]);
 }
 
 /** A vehicle or a log with its stamp, as it is backed up and synced. A tombstone holds no data. */
-export const rowSchema = z
-  .discriminatedUnion('kind', [rowOf('vehicle'), rowOf('fillUp'), rowOf('record')])
-  .refine((row) => row.deleted === (row.data === null) && (row.kind === 'vehicle') === (row.id === row.vehicleId));
+export const rowSchema = rowSchemaWith({}).refine(
+  (row) => row.deleted === (row.data === null) && (row.kind === 'vehicle') === (row.id === row.vehicleId),
+);
 
 export type StampedRow = z.infer<typeof rowSchema>;

@@ -3,4 +3,4 @@ import { registerApp } from '../App';
 import { withBrowserTools } from './browserTools';
 import { withStandIns } from './standIns';
 
-registerApp(withBrowserTools(withStandIns(desktopServices())));
+registerApp(withBrowserTools(withStandIns(desktopServices(), location.hostname)));

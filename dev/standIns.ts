@@ -15,9 +15,12 @@ function lastingFakeBilling() {
 }
 
 /** The real services, with only what a development machine lacks replaced. */
-export function withStandIns(real: Services): Services {
+export function withStandIns(real: Services, serverHost: string): Services {
+  const port = process.env.EXPO_PUBLIC_DEV_SERVER_PORT;
   return {
     ...real,
+    // With no port, this is the preview build, which is served from the same origin as its server.
+    server: real.server ?? { baseURL: port ? `http://${serverHost}:${port}/api` : '/api' },
     billing: lastingFakeBilling(),
     ClusterMap: real.ClusterMap ?? KeylessMap,
     async openDatabase(onBlocked) {

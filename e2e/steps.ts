@@ -67,3 +67,35 @@ export async function buyPlus(page: Page) {
   await page.getByText('Your plan: Brimlog Plus').waitFor();
   await tapInTurn(page, 'Back', 'Back');
 }
+
+/** From Vehicles to the moment before the code is sent back. */
+export async function startSigningIn(page: Page, email: string, name = '') {
+  await tapInTurn(page, 'Settings', /^Sync & Sharing: /);
+  await enter(page, { Email: email });
+  await tap(page, 'Send code');
+  await button(page, 'Sign in').waitFor();
+  await enter(page, { Code: await (await page.request.get(`/inbox/${email}`)).text(), 'Your name': name });
+}
+
+async function backOnceUpToDate(page: Page) {
+  await page
+    .getByRole('status')
+    .getByText(/^Up to date/)
+    .waitFor();
+  await tapInTurn(page, 'Back', 'Back');
+}
+
+/** From Vehicles and back to it. */
+export async function signIn(page: Page, email: string, name = '') {
+  await startSigningIn(page, email, name);
+  await tap(page, 'Sign in');
+  await backOnceUpToDate(page);
+}
+
+/** From Vehicles and back to it, online. */
+export async function syncNow(page: Page) {
+  await page.context().setOffline(false);
+  await tapInTurn(page, 'Settings', /^Sync & Sharing: /);
+  await Promise.all([page.waitForResponse(/sync\/pull/), tap(page, 'Sync now')]);
+  await backOnceUpToDate(page);
+}

@@ -5,11 +5,14 @@ import { useDialog } from '@/store/dialog';
 import { useFlags } from '@/store/flags';
 import { hideToast } from '@/store/toast';
 import { App } from '../App';
+import { type FakeServer, fakeServer } from '../dev/fakeServer/fakeServer';
+import type { Device } from './device';
 import { letTimePass } from './driver';
 import { fakeBilling } from './fakeBilling';
 import { fakeFiles } from './fakeFiles';
 import { fakeNetwork } from './fakeNetwork';
 import { fakeReminders } from './fakeReminders';
+import { fakeSecrets } from './fakeSecrets';
 import { KeylessMap } from './KeylessMap';
 import { emptyDatabase } from './sqlite';
 import { type LogContents, storedIn, storeLog } from './storedLog';
@@ -17,6 +20,9 @@ import { type LogContents, storedIn, storeLog } from './storedLog';
 interface Setup extends LogContents {
   isFreshInstall?: boolean;
   services?: Partial<Services>;
+  server?: FakeServer;
+  /** Launches on this device's log, signed in as it is. */
+  device?: Device;
 }
 
 async function launch(services: Services) {
@@ -28,8 +34,8 @@ async function launch(services: Services) {
 }
 
 /** Launches the whole app on real SQLite, with stand-ins for the rest of the phone. */
-export async function renderApp({ isFreshInstall = false, ...setup }: Setup = {}) {
-  const database = await emptyDatabase();
+export async function renderApp({ isFreshInstall = false, server = fakeServer(), device, ...setup }: Setup = {}) {
+  const database = device?.database ?? (await emptyDatabase());
   const billing = fakeBilling(setup.plan ?? 'free');
   const reminders = fakeReminders();
   const files = fakeFiles();
@@ -40,12 +46,14 @@ export async function renderApp({ isFreshInstall = false, ...setup }: Setup = {}
     reminders,
     files,
     network: fakeNetwork(),
+    secrets: device?.secrets ?? fakeSecrets(),
+    server: { adapter: server.adapter },
     ClusterMap: KeylessMap,
     ...setup.services,
   };
 
   useFlags.setState({ ...useFlags.getInitialState(), onboardingDone: !isFreshInstall });
-  if (!isFreshInstall) await storeLog(database, setup);
+  if (!isFreshInstall && !device) await storeLog(database, setup);
   await launch(services);
 
   return {
@@ -53,6 +61,7 @@ export async function renderApp({ isFreshInstall = false, ...setup }: Setup = {}
     billing,
     reminders,
     files,
+    server,
     stored: storedIn(database),
     refuseWrites: () => database.read((sql) => sql.script('PRAGMA query_only = ON')),
     async restart() {

@@ -1,4 +1,7 @@
 import { StyleSheet } from 'react-native';
+import type { Log } from '@/domain/log/entities';
+import { useIsSyncOn } from '@/hooks/useSync';
+import { t } from '@/i18n';
 import { SPACE } from '@/theme/scale';
 import { AppText } from './AppText';
 import { Badge, type BadgeProps } from './Badge';
@@ -11,12 +14,15 @@ interface LogRowProps {
   cost: string;
   details: string;
   figure?: string;
-  badges: BadgeProps[];
+  marks?: BadgeProps[];
+  log: Log;
   onPress: () => void;
 }
 
 /** One log in a list: what and how much on the first line, the details on the second. */
-export function LogRow({ title, subtitle, cost, details, figure, badges, onPress }: LogRowProps) {
+export function LogRow({ title, subtitle, cost, details, figure, marks = [], log, onPress }: LogRowProps) {
+  const badges: BadgeProps[] =
+    useIsSyncOn() && log.pending ? [...marks, { label: t('sync.pending'), color: 'info' }] : marks;
   const spoken = [title, subtitle, cost, details, figure, ...badges.map((badge) => badge.label)];
   return (
     <CardButton label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={styles.card}>

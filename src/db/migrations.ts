@@ -10,16 +10,29 @@ const MIGRATIONS = [
     updated_at INTEGER NOT NULL,
     created_by TEXT,
     pending INTEGER NOT NULL,
+    refused TEXT,
+    by_restore INTEGER NOT NULL DEFAULT 0,
     deleted INTEGER NOT NULL,
     data TEXT,
     PRIMARY KEY (vehicle_id, id),
     CHECK (deleted = (data IS NULL))
   );
   CREATE INDEX live_log_rows ON log_rows (kind, vehicle_id) WHERE NOT deleted;
+  CREATE INDEX pending_log_rows ON log_rows (vehicle_id, kind DESC) WHERE pending;
 
   CREATE TABLE vehicle_sync (
     vehicle_id TEXT PRIMARY KEY,
-    role TEXT NOT NULL
+    role TEXT NOT NULL,
+    revision INTEGER NOT NULL DEFAULT 0,
+    -- The vehicle before someone else deleted it, for showing and exporting the unsent logs that it leaves.
+    last_data TEXT
+  );
+
+  CREATE TABLE account (
+    id TEXT PRIMARY KEY,
+    email TEXT NOT NULL,
+    sync_enabled INTEGER NOT NULL,
+    clock_offset INTEGER NOT NULL DEFAULT 0
   );
 
   CREATE TABLE entitlements (

@@ -1,4 +1,5 @@
-import { QueryClient, queryOptions } from '@tanstack/react-query';
+import { QueryClient, type QueryFilters, queryOptions } from '@tanstack/react-query';
+import { readAccount } from '@/db/account';
 import type { Database } from '@/db/database';
 import { readEntitlement } from '@/db/entitlements';
 import { readLogbook, readVehicles } from '@/db/logRows/read';
@@ -6,6 +7,7 @@ import { readSettings } from '@/db/settings';
 import { defaultSettings } from '@/domain/settings/settings';
 import { isPaidNow } from '@/domain/tier/entitlement';
 import { DEVICE_REGION } from '@/i18n/region';
+import type { Secrets } from '@/services/secrets/secrets';
 
 /** The cache is over SQLite: it needs no network, and goes stale only when a write says so. */
 export function createQueryClient(): QueryClient {
@@ -45,5 +47,20 @@ export function logbookQuery(database: Database, vehicleId: string) {
   return queryOptions({
     queryKey: ['log', 'logbook', vehicleId],
     queryFn: () => database.read((sql) => readLogbook(sql, vehicleId)),
+  });
+}
+
+/** The whole log, sparing the logbooks that are known not to have changed, since those are the slow ones to read. */
+export function logWithChangesTo(vehicleIds: Set<string>): QueryFilters {
+  return { ...WHOLE_LOG, predicate: ({ queryKey: [, name, id] }) => name !== 'logbook' || vehicleIds.has(String(id)) };
+}
+
+export function sessionQuery(database: Database, secrets: Secrets) {
+  return queryOptions({
+    queryKey: ['log', 'session'],
+    async queryFn() {
+      const account = await database.read(readAccount);
+      return { account, isSignedIn: account !== null && (await secrets.readToken()) !== null };
+    },
   });
 }

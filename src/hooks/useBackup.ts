@@ -1,4 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { downloadBackup, uploadBackup } from '@/api/backups';
+import type { Sql } from '@/db/database';
 import { hasSafetyCopy } from '@/db/safetyCopy';
 import { type Archive, readArchive } from '@/domain/backup/archive';
 import { decode } from '@/domain/csv/lines';
@@ -14,13 +16,18 @@ import { useLogWrite } from './useGarage';
 import { useProgress } from './useProgress';
 import { useSettings } from './useSettings';
 
+const CLOUD_NAME = 'latest';
+
+export type BackupPlace = 'file' | 'cloud';
+
 export function useCreateBackup() {
-  const { database, files } = useApp();
+  const { database, files, http } = useApp();
   const settings = useSettings();
   return useMutation({
-    async mutationFn() {
+    async mutationFn(place: BackupPlace) {
       const text = await database.read((sql) => createBackup(sql, settings));
-      await files.shareText(fileName(['Brimlog', t('backup.title'), today()], 'json'), text, 'json');
+      if (place === 'cloud') await uploadBackup(http, CLOUD_NAME, text);
+      else await files.shareText(fileName(['Brimlog', t('backup.title'), today()], 'json'), text, 'json');
     },
     onSuccess: () => useFlags.setState({ lastBackupAt: Date.now() }),
   });
@@ -28,9 +35,11 @@ export function useCreateBackup() {
 
 /** Gives null if the driver picks nothing. */
 export function usePickBackup() {
-  const { files } = useApp();
+  const { files, http } = useApp();
   return useMutation({
-    async mutationFn() {
+    async mutationFn(place: BackupPlace) {
+      if (place === 'cloud') return readArchive(await downloadBackup(http, CLOUD_NAME));
+
       const [file] = await files.pick({ multiple: false });
       if (!file) return null;
       if (file.size > LIMITS.backupBytes) throw new Refusal('backupTooLarge');
@@ -39,12 +48,21 @@ export function usePickBackup() {
   });
 }
 
+/** A sync that is under way answers for the log as it was before, so it is dropped. */
+function useReplacingWrite<Input = void>(write: (sql: Sql, input: Input) => Promise<void>) {
+  const { sync } = useApp();
+  return useLogWrite((sql, input: Input) => {
+    sync.cancel();
+    return write(sql, input);
+  });
+}
+
 export function useRestore() {
   const settings = useSettings();
   const [progress, onProgress] = useProgress();
   return {
     progress,
-    restore: useLogWrite((sql, archive: Archive) => restoreBackup(sql, archive, settings, onProgress)),
+    restore: useReplacingWrite((sql, archive: Archive) => restoreBackup(sql, archive, settings, onProgress)),
   };
 }
 
@@ -52,6 +70,6 @@ export function useRestore() {
 export function useUndoRestore() {
   const { database } = useApp();
   const { data: canUndo } = useQuery({ queryKey: ['log', 'safetyCopy'], queryFn: () => database.read(hasSafetyCopy) });
-  const undo = useLogWrite<void, void>(undoRestore);
+  const undo = useReplacingWrite(undoRestore);
   return canUndo ? undo : null;
 }

@@ -1,22 +1,34 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { CSV_EXPORTS, type ExportKind } from '@/domain/csv/ownFormat';
 import type { Vehicle } from '@/domain/log/entities';
+import type { Logbook } from '@/domain/log/logbook';
 import { today } from '@/domain/time/calendar';
 import { t } from '@/i18n';
 import { fileName } from '@/services/files/files';
 import { logbookQuery } from './queries';
 import { useApp } from './useApp';
 
-export function useExport(vehicles: Vehicle[]) {
-  const { database, files } = useApp();
-  const queryClient = useQueryClient();
-  const names = vehicles.length === 1 ? vehicles.map(({ name }) => name) : [];
+export function useShareCsv() {
+  const { files } = useApp();
+  return (kind: ExportKind, logbooks: Logbook[]) => {
+    const names = logbooks.length === 1 ? logbooks.map(({ vehicle }) => vehicle.name) : [];
+    return files.shareText(
+      fileName(['Brimlog', ...names, t(`transfer.kinds.${kind}`), today()], 'csv'),
+      CSV_EXPORTS[kind](logbooks),
+      'csv',
+    );
+  };
+}
 
-  return useMutation({
-    async mutationFn(kind: ExportKind) {
-      const logbooks = await Promise.all(vehicles.map(({ id }) => queryClient.fetchQuery(logbookQuery(database, id))));
-      const csv = CSV_EXPORTS[kind](logbooks.filter((logbook) => logbook !== null));
-      await files.shareText(fileName(['Brimlog', ...names, t(`transfer.kinds.${kind}`), today()], 'csv'), csv, 'csv');
-    },
-  }).mutateAsync;
+export function useExport(vehicles: Vehicle[]) {
+  const { database } = useApp();
+  const queryClient = useQueryClient();
+  const shareCsv = useShareCsv();
+  return async (kind: ExportKind) => {
+    const logbooks = await Promise.all(vehicles.map(({ id }) => queryClient.fetchQuery(logbookQuery(database, id))));
+    await shareCsv(
+      kind,
+      logbooks.filter((logbook) => logbook !== null),
+    );
+  };
 }

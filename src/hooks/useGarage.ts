@@ -21,11 +21,12 @@ export function useGarage(): Vehicle[] {
 
 /** A write that may touch any vehicle or log. It resolves once the screens show its result. */
 export function useLogWrite<Input, Result>(write: (sql: Sql, input: Input) => Promise<Result>) {
-  const { database } = useApp();
+  const { database, sync } = useApp();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (input: Input) => database.write((sql) => write(sql, input)),
     onSuccess: () => queryClient.refetchQueries(WHOLE_LOG),
+    onSettled: () => sync.afterEdit(),
   }).mutateAsync;
 }
 

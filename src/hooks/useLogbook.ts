@@ -30,15 +30,16 @@ function useSingleWrite<Entry extends Log>(
   write: typeof saveLog,
   change: (logbook: Logbook, log: Entry) => Logbook,
 ) {
-  const { database } = useApp();
+  const { database, sync } = useApp();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (log: Entry) => database.write((sql) => write(sql, kind, log)),
     onSuccess(_, log) {
       queryClient.setQueryData(
         logbookQuery(database, log.vehicleId).queryKey,
-        (logbook) => logbook && change(logbook, log),
+        (logbook) => logbook && change(logbook, { ...log, pending: true }),
       );
+      sync.afterEdit();
     },
   }).mutateAsync;
 }

@@ -1,29 +1,46 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { type QueryClient, useQuery } from '@tanstack/react-query';
 import { loadAsync as loadFonts } from 'expo-font';
 import { useState } from 'react';
+import { createHttp } from '@/api/client';
+import { readAccount } from '@/db/account';
 import type { Services } from '@/services/services';
+import { createSyncScheduler } from '@/services/sync/scheduler';
+import { useSyncStatus } from '@/store/syncStatus';
 import { FONT_FILES } from '@/theme/typography';
-import { garageQuery, planQuery, settingsQuery } from './queries';
+import { garageQuery, logWithChangesTo, planQuery, sessionQuery, settingsQuery } from './queries';
 import type { RunningApp } from './useApp';
+
+async function openLog(services: Services, queryClient: QueryClient, onBlocked: () => void): Promise<RunningApp> {
+  const { secrets, server, newId } = services;
+  const database = await services.openDatabase(onBlocked);
+  // On iOS a token outlives an uninstall.
+  if (!(await database.read(readAccount))) await secrets.clearToken();
+
+  await Promise.all([
+    queryClient.fetchQuery(settingsQuery(database)),
+    queryClient.fetchQuery(planQuery(database)),
+    queryClient.fetchQuery(sessionQuery(database, secrets)),
+    queryClient.fetchQuery(garageQuery(database)),
+  ]);
+
+  const http = createHttp(server, secrets.readToken);
+  const sync = createSyncScheduler({ database, http, newId }, secrets, {
+    onStatus: (status) => useSyncStatus.setState({ status }),
+    onFinished: (changed) => queryClient.refetchQueries(logWithChangesTo(changed)),
+  });
+  return { ...services, database, http, sync };
+}
 
 /** Opens the database and loads what every screen takes for granted. */
 export function useStartup(services: Services) {
-  const queryClient = useQueryClient();
   const [wasBlocked, setWasBlocked] = useState(false);
-
-  async function openLog(): Promise<RunningApp> {
-    const database = await services.openDatabase(() => setWasBlocked(true));
-    await queryClient.fetchQuery(settingsQuery(database));
-    await queryClient.fetchQuery(planQuery(database));
-    await queryClient.fetchQuery(garageQuery(database));
-    return { ...services, database };
-  }
-
-  async function start(): Promise<RunningApp> {
-    const [app] = await Promise.all([openLog(), loadFonts(FONT_FILES)]);
-    return app;
-  }
-
-  const startup = useQuery({ queryKey: ['startup'], queryFn: start, staleTime: 'static' });
+  const startup = useQuery({
+    queryKey: ['startup'],
+    staleTime: 'static',
+    async queryFn({ client }) {
+      const [app] = await Promise.all([openLog(services, client, () => setWasBlocked(true)), loadFonts(FONT_FILES)]);
+      return app;
+    },
+  });
   return { startup, isBlocked: wasBlocked && startup.isPending };
 }

@@ -11,6 +11,7 @@ import { OwnershipScreen } from '@/screens/records/OwnershipScreen';
 import { RecordEditorScreen } from '@/screens/records/RecordEditorScreen';
 import { LegalScreen } from '@/screens/settings/LegalScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { SyncScreen } from '@/screens/sync/SyncScreen';
 import { UpgradeScreen } from '@/screens/upgrade/UpgradeScreen';
 import { ArchiveScreen } from '@/screens/vehicles/ArchiveScreen';
 import { GarageScreen } from '@/screens/vehicles/GarageScreen';
@@ -60,6 +61,7 @@ export function ScreenStack() {
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="ImportExport" component={ImportExportScreen} />
             <Stack.Screen name="Backup" component={BackupScreen} />
+            <Stack.Screen name="Sync" component={SyncScreen} />
             <Stack.Screen name="Upgrade" component={UpgradeScreen} />
           </>
         ) : (

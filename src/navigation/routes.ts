@@ -19,6 +19,7 @@ export type Routes = {
   Settings: undefined;
   ImportExport: undefined;
   Backup: undefined;
+  Sync: undefined;
   Upgrade: { feature: PaidFeature } | undefined;
   Privacy: undefined;
   Terms: undefined;

@@ -3,6 +3,7 @@ import { lazy } from 'react';
 import { CONFIG } from '@/config';
 import { desktopFiles } from './files/desktopFiles';
 import { deviceNetwork } from './network';
+import { desktopSecrets } from './secrets/desktopSecrets';
 import type { Services } from './services';
 import { openDeviceDatabase } from './sqlite/connect';
 import { claimDatabaseForTab } from './sqlite/tabLock';
@@ -15,6 +16,8 @@ export function desktopServices(): Services {
     reminders: null,
     files: desktopFiles,
     network: deviceNetwork,
+    secrets: desktopSecrets,
+    server: CONFIG.server,
     ClusterMap: CONFIG.googleMapsKeys.web ? lazy(() => import('@/components/map/DesktopMap')) : null,
   };
 }

@@ -6,6 +6,7 @@ import { storeBilling } from './billing/storeBilling';
 import { phoneFiles } from './files/phoneFiles';
 import { deviceNetwork } from './network';
 import { localNotifications } from './reminders/localNotifications';
+import { phoneSecrets } from './secrets/phoneSecrets';
 import type { Services } from './services';
 import { openDeviceDatabase } from './sqlite/connect';
 
@@ -17,6 +18,8 @@ export function phoneServices(): Services {
     reminders: localNotifications(),
     files: phoneFiles,
     network: deviceNetwork,
+    secrets: phoneSecrets,
+    server: CONFIG.server,
     ClusterMap: Platform.select(CONFIG.googleMapsKeys) ? PhoneMap : null,
   };
 }

@@ -1,10 +1,12 @@
 import type { ComponentType } from 'react';
+import type { ServerAddress } from '@/api/client';
 import type { ClusterMapProps } from '@/components/map/ClusterPin';
 import type { Database } from '@/db/database';
 import type { Billing } from './billing/billing';
 import type { Files } from './files/files';
 import type { Network } from './network';
 import type { Reminders } from './reminders/reminders';
+import type { Secrets } from './secrets/secrets';
 
 /** Everything that touches a device, a store or a network. An entry point builds these and hands them to the app. */
 export interface Services {
@@ -17,6 +19,9 @@ export interface Services {
   reminders: Reminders | null;
   files: Files;
   network: Network;
+  secrets: Secrets;
+  /** Null in a build that has no sync server. */
+  server: ServerAddress | null;
   /** Null in a build that has no Google Maps key. */
   ClusterMap: ComponentType<ClusterMapProps> | null;
 }

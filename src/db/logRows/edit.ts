@@ -8,21 +8,26 @@ export interface Edit {
   id: string;
   vehicleId: string;
   data: object | null;
+  /** Marks the deletion of a vehicle by a restore, which the server declines if others share it. */
+  byRestore?: boolean;
 }
 
 const WRITE_EDITS = `
-  INSERT INTO log_rows (vehicle_id, id, kind, updated_at, pending, deleted, data)
-  SELECT value ->> 'vehicleId', value ->> 'id', value ->> 'kind', ?, 1, value ->> 'data' IS NULL, value ->> 'data'
+  INSERT INTO log_rows (vehicle_id, id, kind, updated_at, pending, by_restore, deleted, data)
+  SELECT value ->> 'vehicleId', value ->> 'id', value ->> 'kind', ? + coalesce((SELECT clock_offset FROM account), 0),
+         1, value ->> 'byRestore' IS TRUE, value ->> 'data' IS NULL, value ->> 'data'
   FROM json_each(?) WHERE true
   ON CONFLICT DO UPDATE SET
     updated_at = max(excluded.updated_at, updated_at + 1),
     pending = 1,
+    refused = NULL,
+    by_restore = excluded.by_restore,
     deleted = excluded.deleted,
     data = excluded.data`;
 
 /** Data goes through its schema on the way in, so whatever is read from the table can be trusted. */
-function checked({ kind, id, vehicleId, data }: Edit): Edit {
-  return { kind, id, vehicleId, data: data && DATA_SCHEMAS[kind].parse(data) };
+function checked({ kind, id, vehicleId, byRestore, data }: Edit): Edit {
+  return { kind, id, vehicleId, byRestore, data: data && DATA_SCHEMAS[kind].parse(data) };
 }
 
 /** Stores edits as pending, each stamped later than the version it replaces even if the clock went back. */

@@ -17,7 +17,9 @@ export async function readVehicles(sql: Sql): Promise<Vehicle[]> {
 /** SQLite gathers the rows into one JSON text, because a row costs far more to hand to JavaScript than to find. */
 async function readLogs(sql: Sql, kind: RowKind, vehicleId: string): Promise<unknown> {
   const [row] = await sql.query<{ logs: string }>(
-    `SELECT json_group_array(json_set(data, '$.id', id, '$.vehicleId', vehicle_id)) AS logs
+    `SELECT json_group_array(json_set(
+       data, '$.id', id, '$.vehicleId', vehicle_id, '$.pending', json(iif(pending, 'true', 'false'))
+     )) AS logs
      FROM log_rows WHERE kind = ? AND vehicle_id = ? AND NOT deleted`,
     [kind, vehicleId],
   );

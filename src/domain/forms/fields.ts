@@ -5,6 +5,7 @@ import { parseTypedNumber } from '@/domain/numbers/typedNumber';
 import { fromMetric, toMetric, type Unit, unitDecimals } from '@/domain/units/units';
 import { LIMITS } from '@contract/limits';
 import type { DistanceUnit } from '@contract/rows';
+import { emailSchema } from '@contract/wire';
 
 // Each field reads the text that was typed into the value that is stored. Empty text is null.
 
@@ -24,6 +25,8 @@ export type FieldProblem =
   | 'quantityMissing'
   | 'quantityOutOfRange'
   | 'totalMissing'
+  | 'notAnEmail'
+  | 'notACode'
   | 'dateMissing'
   | 'dueBelowOdometer'
   | 'soldBeforeBought';
@@ -43,6 +46,11 @@ function textField(maxLength: number, tooLong: FieldProblem) {
 export const shortTextField = textField(LIMITS.shortText, 'textTooLong');
 export const notesField = textField(LIMITS.notes, 'notesTooLong');
 export const optionalDayField = z.string().transform((day) => day || null);
+
+export const emailField = z
+  .string()
+  .trim()
+  .refine((email) => emailSchema.safeParse(email).success, problem('notAnEmail'));
 
 export function numberField(maxDecimals: number, unreadable: FieldProblem = 'notANumber') {
   return z.string().transform((text, context) => {

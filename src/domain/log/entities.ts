@@ -10,6 +10,8 @@ export interface Vehicle extends VehicleData {
 export interface Log {
   id: string;
   vehicleId: string;
+  /** Changed on this device and not yet on the server. */
+  pending?: boolean;
 }
 
 export type FillUp = Log & FillUpData;

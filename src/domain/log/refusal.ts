@@ -16,11 +16,25 @@ export type RefusalReason =
   | 'backupTruncated'
   | 'backupForeign'
   | 'backupNewer'
-  | 'backupDamaged';
+  | 'backupDamaged'
+  | 'noServer'
+  | 'serverUnreachable'
+  | 'serverFailed'
+  | 'partialAnswer'
+  | 'signedOut'
+  | 'outdatedApp'
+  | 'tooManyTries'
+  | 'wrongCode'
+  | 'cloudBackupTooLarge'
+  | 'noCloudBackup';
 
 /** Something that was not done, for a reason that the dictionary explains to the driver. */
 export class Refusal extends Error {
   constructor(readonly reason: RefusalReason) {
     super(reason);
   }
+}
+
+export function isRefusal(error: unknown, ...reasons: RefusalReason[]): boolean {
+  return error instanceof Refusal && reasons.includes(error.reason);
 }

@@ -70,6 +70,8 @@ export const problems: Record<FieldProblem, string> = {
   quantityOutOfRange: 'Enter between 0.1 and 500.',
   totalMissing: 'Enter the total or the price.',
   dueBelowOdometer: 'Enter the reading at which it falls due, above the one now.',
+  notAnEmail: 'Enter an email address.',
+  notACode: 'Enter the 8 digits from the mail.',
   dateMissing: 'Choose a date.',
   soldBeforeBought: 'The sale is dated before the purchase.',
 };

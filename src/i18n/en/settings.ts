@@ -5,6 +5,8 @@ export const onboarding = {
   localDetail: 'Your log works with no network and no account. The phone’s own backup may include it.',
   privateTitle: 'No ads, no tracking',
   privateDetail: 'Brimlog collects nothing about you or how you use it.',
+  syncTitle: 'Sync only if you ask',
+  syncDetail: 'If you turn sync on, your log is stored on our server, which can read it.',
   continue: 'Continue',
   unitsTitle: 'Your units',
   unitsDetail: 'Chosen from your region. You can change them at any time.',
@@ -39,5 +41,7 @@ export const settings = {
   deleteAll: 'Delete all data',
   deleteAllTitle: 'Delete all data?',
   deleteAllDetail: 'Every vehicle, log and setting is removed from this device. This cannot be undone.',
+  deleteSyncedDetail:
+    'Everything is removed from this device, and you are signed out. {{unsent}} The copy on the server stays: to remove it, use Delete account in Sync & Sharing.',
   deleteAllConfirm: 'Delete everything',
 } as const;

@@ -118,7 +118,15 @@ export const backup = {
   confirmTitle: 'Replace your log?',
   confirmDetail:
     'Everything on this device is replaced by the backup. You can undo this once. If you use sync, sign in first.',
+  confirmSyncedDetail:
+    'Your own vehicles and entries are replaced by the backup, here and on your synced devices. Vehicles shared with you, and entries by others, stay. You can undo this once.',
   confirm: 'Replace',
+  toCloud: 'Save to cloud',
+  toCloudTitle: 'Save a backup to the cloud?',
+  toCloudDetail: 'It replaces the one that your account has there, if any.',
+  toCloudConfirm: 'Save',
+  inCloud: 'The backup is in the cloud.',
+  fromCloud: 'Restore from cloud',
   restored: 'The backup was restored.',
   undo: 'Undo the last restore',
   undoTitle: 'Undo the last restore?',

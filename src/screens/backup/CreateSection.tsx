@@ -4,14 +4,31 @@ import { Button } from '@/components/Button';
 import { Figure } from '@/components/Figure';
 import { Section } from '@/components/Section';
 import { localClockTime } from '@/domain/time/calendar';
+import { useSession } from '@/hooks/useAccount';
 import { useCreateBackup } from '@/hooks/useBackup';
 import { formatClockTime } from '@/i18n/format';
+import { askToConfirm } from '@/store/dialog';
 import { useFlags } from '@/store/flags';
+import { showToast } from '@/store/toast';
 
 export function CreateSection() {
   const { t } = useTranslation();
   const lastBackupAt = useFlags((flags) => flags.lastBackupAt);
+  const { isSignedIn } = useSession();
   const create = useCreateBackup();
+
+  async function saveToCloud() {
+    if (
+      !(await askToConfirm({
+        title: t('backup.toCloudTitle'),
+        message: t('backup.toCloudDetail'),
+        confirmLabel: t('backup.toCloudConfirm'),
+      }))
+    )
+      return;
+    await create.mutateAsync('cloud');
+    showToast(t('backup.inCloud'));
+  }
 
   return (
     <Section title={t('backup.title')}>
@@ -20,7 +37,21 @@ export function CreateSection() {
         label={t('backup.last')}
         value={lastBackupAt ? formatClockTime(localClockTime(lastBackupAt)) : t('backup.never')}
       />
-      <Button icon="file-download" label={t('backup.create')} isBusy={create.isPending} onPress={create.mutateAsync} />
+      <Button
+        icon="file-download"
+        label={t('backup.create')}
+        isBusy={create.isPending}
+        onPress={() => create.mutateAsync('file')}
+      />
+      {isSignedIn && (
+        <Button
+          preset="outline"
+          icon="cloud-upload-alt"
+          label={t('backup.toCloud')}
+          disabled={create.isPending}
+          onPress={saveToCloud}
+        />
+      )}
     </Section>
   );
 }

@@ -7,6 +7,7 @@ import { Point } from '@/components/Point';
 import { Section } from '@/components/Section';
 import { type Archive, archiveContents } from '@/domain/backup/archive';
 import { localClockTime } from '@/domain/time/calendar';
+import { useSession } from '@/hooks/useAccount';
 import { useRestore } from '@/hooks/useBackup';
 import { formatClockTime, joinDetails } from '@/i18n/format';
 import { askToConfirm } from '@/store/dialog';
@@ -15,12 +16,13 @@ import { showToast } from '@/store/toast';
 export function RestorePreview({ archive, onClose }: { archive: Archive; onClose: () => void }) {
   const { t } = useTranslation();
   const { restore, progress } = useRestore();
+  const { account } = useSession();
   const vehicles = useMemo(() => archiveContents(archive), [archive]);
 
   async function confirmRestore() {
     const question = {
       title: t('backup.confirmTitle'),
-      message: t('backup.confirmDetail'),
+      message: t(account ? 'backup.confirmSyncedDetail' : 'backup.confirmDetail'),
       confirmLabel: t('backup.confirm'),
       isDestructive: true,
     };

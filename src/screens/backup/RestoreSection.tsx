@@ -4,7 +4,8 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Section } from '@/components/Section';
 import type { Archive } from '@/domain/backup/archive';
-import { usePickBackup, useUndoRestore } from '@/hooks/useBackup';
+import { useSession } from '@/hooks/useAccount';
+import { type BackupPlace, usePickBackup, useUndoRestore } from '@/hooks/useBackup';
 import { describeFailure } from '@/i18n/failures';
 import { askToConfirm } from '@/store/dialog';
 import { showToast } from '@/store/toast';
@@ -13,6 +14,11 @@ export function RestoreSection({ onOpened }: { onOpened: (archive: Archive | nul
   const { t } = useTranslation();
   const pick = usePickBackup();
   const undo = useUndoRestore();
+  const { isSignedIn } = useSession();
+
+  function open(place: BackupPlace) {
+    pick.mutate(place, { onSuccess: (archive) => onOpened(archive) });
+  }
 
   async function confirmUndo() {
     const question = {
@@ -35,8 +41,17 @@ export function RestoreSection({ onOpened }: { onOpened: (archive: Archive | nul
         icon="folder-open"
         label={t('backup.choose')}
         isBusy={pick.isPending}
-        onPress={() => pick.mutate(undefined, { onSuccess: (archive) => onOpened(archive) })}
+        onPress={() => open('file')}
       />
+      {isSignedIn && (
+        <Button
+          preset="outline"
+          icon="cloud-download-alt"
+          label={t('backup.fromCloud')}
+          disabled={pick.isPending}
+          onPress={() => open('cloud')}
+        />
+      )}
       {undo && <Button preset="plain" icon="undo" label={t('backup.undo')} onPress={confirmUndo} />}
     </Section>
   );

@@ -35,7 +35,8 @@ export const FillUpRow = memo(function FillUpRow({ vehicle, entry, economyUnit }
       cost={formatMoney(fillUp.totalCost, vehicle.currency)}
       details={formatFillUp(fillUp, vehicle)}
       figure={segment ? formatEconomy(litersPer100Km(segment), economyUnit) : undefined}
-      badges={badgesOf(entry)}
+      marks={badgesOf(entry)}
+      log={fillUp}
       onPress={() => navigation.navigate('FillUpEditor', { vehicleId: vehicle.id, fillUpId: fillUp.id })}
     />
   );

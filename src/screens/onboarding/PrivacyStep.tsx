@@ -24,6 +24,7 @@ export function PrivacyStep({ onContinue }: { onContinue: () => void }) {
       <Card style={styles.points}>
         <Point icon="mobile-alt" title={t('onboarding.localTitle')} detail={t('onboarding.localDetail')} />
         <Point icon="user-shield" title={t('onboarding.privateTitle')} detail={t('onboarding.privateDetail')} />
+        <Point icon="sync-alt" title={t('onboarding.syncTitle')} detail={t('onboarding.syncDetail')} />
       </Card>
     </Form>
   );

@@ -17,7 +17,7 @@ export const RecordRow = memo(function RecordRow({ vehicle, record }: { vehicle:
         record.odometerKm !== null && formatDistance(record.odometerKm, vehicle.distanceUnit),
         record.notes,
       )}
-      badges={[]}
+      log={record}
       onPress={() => navigation.navigate('RecordEditor', { vehicleId: vehicle.id, recordId: record.id })}
     />
   );

@@ -37,6 +37,7 @@ export function GarageScreen({ navigation }: ScreenProps<'Vehicles'>) {
             label={t('vehicles.importHistory')}
             onPress={() => navigation.navigate('ImportExport')}
           />
+          <Button preset="plain" label={t('sync.title')} onPress={() => navigation.navigate('Sync')} />
         </EmptyState>
       ) : (
         <PageScroll>

@@ -1,20 +1,26 @@
+import { readAccount } from '@/db/account';
 import type { Sql } from '@/db/database';
-import { eraseAllRows, insertStampedRows, readOwnedRowsJson } from '@/db/logRows/stamped';
+import { eraseAllRows } from '@/db/logRows/erase';
+import { insertArchivedRows, readOwnedRowsJson } from '@/db/logRows/stamped';
 import { takeSafetyCopy, writeSafetyCopy } from '@/db/safetyCopy';
 import { writeSettings } from '@/db/settings';
 import { type Archive, archiveText, readArchive } from '@/domain/backup/archive';
 import type { OnProgress } from '@/domain/log/batches';
 import type { Settings } from '@/domain/settings/settings';
+import { restoreAsEdits } from './restoreAsEdits';
 
 export async function createBackup(sql: Sql, settings: Settings): Promise<string> {
   return archiveText(settings, await readOwnedRowsJson(sql));
 }
 
-/** Rows keep the archive's own stamps, so an old backup can never roll a server back later. */
 async function replaceLog(sql: Sql, archive: Archive, onProgress?: OnProgress): Promise<void> {
-  await eraseAllRows(sql);
-  await insertStampedRows(sql, archive.rows, onProgress);
   await writeSettings(sql, archive.settings);
+  const account = await readAccount(sql);
+  if (account) return restoreAsEdits(sql, archive, account, onProgress);
+
+  // Rows keep the archive's own stamps, so that an old backup cannot roll the server back after a later sign-in.
+  await eraseAllRows(sql);
+  await insertArchivedRows(sql, archive.rows, onProgress);
 }
 
 export async function restoreBackup(

@@ -1,0 +1,41 @@
+import { anOwner, askForCode, callerWith, fillUpRow } from '@test/caller';
+import { type RealServer, startRealServer } from '@test/realServer';
+
+let server: RealServer;
+beforeAll(async () => void (server = await startRealServer()));
+afterAll(() => server.stop());
+
+it('never hides a row from a pull while pushes overlap', async () => {
+  const { owner, vehicleId } = await anOwner(server);
+  const seen = new Set<string>();
+  let cursor = 1;
+  let isWriting = true;
+
+  async function write() {
+    for (let count = 0; count < 25; count++) await owner.push(vehicleId, [fillUpRow(vehicleId)]);
+  }
+  async function readOn() {
+    for (const row of (await owner.pull(vehicleId, cursor)).data.rows) {
+      seen.add(row.id);
+      cursor = row.revision;
+    }
+  }
+
+  void Promise.all(Array.from({ length: 8 }, write)).finally(() => (isWriting = false));
+  while (isWriting) await readOn();
+  await readOn();
+
+  expect(seen.size).toBe(200);
+});
+
+it('gives parallel guesses five tries in all', async () => {
+  const { requestId } = await askForCode(server);
+
+  await Promise.all(
+    Array.from({ length: 60 }, () => callerWith(server).http.post('/auth/verify', { requestId, code: 'wrong' })),
+  );
+
+  expect((await server.pool.query('SELECT attempts FROM sign_in_codes WHERE id = $1', [requestId])).rows).toEqual([
+    { attempts: 5 },
+  ]);
+});

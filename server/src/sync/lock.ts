@@ -1,0 +1,22 @@
+import type { PoolClient } from 'pg';
+import type { Role } from '@contract/roles';
+import type { Account } from '@contract/wire';
+
+/**
+ * Every change to a vehicle takes this lock first, so its revisions become visible in order and a pull can never step
+ * past a row. The role is null for a stranger, and for a vehicle that does not exist.
+ */
+export async function lockVehicle(
+  client: PoolClient,
+  vehicleId: string,
+  account: Account,
+): Promise<{ role: Role | null; revision: number }> {
+  const {
+    rows: [vehicle],
+  } = await client.query<{ owner_id: string | null; revision: number }>(
+    'SELECT owner_id, revision FROM vehicles WHERE id = $1 FOR UPDATE',
+    [vehicleId],
+  );
+  if (!vehicle) return { role: null, revision: 0 };
+  return { role: vehicle.owner_id === account.id ? 'owner' : null, revision: vehicle.revision };
+}

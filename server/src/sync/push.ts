@@ -1,0 +1,40 @@
+import type { Pool } from 'pg';
+import { mergePush, requirePushRight, tombstonesFor } from '@contract/merge';
+import type { Account, Push, PushResult } from '@contract/wire';
+import { type Queryable, transaction } from '../postgres';
+import { lockVehicle } from './lock';
+import { liveRows, rowsWithIds, storeRows } from './rows';
+
+async function involvesOthers(client: Queryable, vehicleId: string, account: Account): Promise<boolean> {
+  const { rowCount } = await client.query(
+    `SELECT FROM log_rows WHERE vehicle_id = $1 AND created_by != $2 AND data IS NOT NULL
+     LIMIT 1`,
+    [vehicleId, account.id],
+  );
+  return rowCount === 1;
+}
+
+export function acceptPush(pool: Pool, account: Account, push: Push): Promise<PushResult[]> {
+  const { vehicleId, owned, rows } = push;
+  return transaction(pool, async (client) => {
+    if (owned)
+      await client.query('INSERT INTO vehicles (id, owner_id) VALUES ($1, $2) ON CONFLICT DO NOTHING', [
+        vehicleId,
+        account.id,
+      ]);
+    const { role, revision } = await lockVehicle(client, vehicleId, account);
+    requirePushRight(role, owned);
+
+    const merged = mergePush(push, {
+      role,
+      revision,
+      accountId: account.id,
+      stored: await rowsWithIds(client, vehicleId, [vehicleId, ...rows.map(({ id }) => id)]),
+      involvesOthers: rows.some(({ byRestore }) => byRestore) && (await involvesOthers(client, vehicleId, account)),
+    });
+    await storeRows(client, vehicleId, merged.accepted);
+    if (merged.deletesVehicle)
+      await storeRows(client, vehicleId, tombstonesFor(await liveRows(client, vehicleId), merged.revision));
+    return merged.results;
+  });
+}

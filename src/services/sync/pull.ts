@@ -1,0 +1,59 @@
+import { pullRows } from '@/api/sync';
+import { writeClockOffset } from '@/db/account';
+import type { Sql } from '@/db/database';
+import { takePulledRows } from '@/db/logRows/stamped';
+import { keepLastVehicleData, readSyncedVehicles, type SyncedVehicle, writeCursor, writeRole } from '@/db/vehicleSync';
+import { groupedBy } from '@/domain/log/groups';
+import { Refusal } from '@/domain/log/refusal';
+import { LIMITS } from '@contract/limits';
+import { type Cursor, type ListedVehicle, type PullResponse, sinceParameter } from '@contract/wire';
+import { applyUnlessCancelled, type SyncRun } from './context';
+import { copyUnderNewIds } from './newIds';
+
+async function applyRoles(sql: Sql, run: SyncRun, listed: ListedVehicle[]): Promise<void> {
+  const known = new Map((await readSyncedVehicles(sql)).map(({ vehicleId, role }) => [vehicleId, role]));
+  for (const { id, role } of listed) {
+    if (known.get(id) === role) continue;
+    // Rows held as our own under an id that is someone else's, as after importing their export.
+    if (role !== 'owner' && (known.get(id) ?? 'owner') === 'owner') await copyUnderNewIds(sql, id, run.newId);
+    // A share that has ended is of interest only to a device that still has its copy.
+    if (role !== 'removed' || known.has(id)) await writeRole(sql, id, role);
+    run.changed.add(id);
+  }
+}
+
+/** Saves a page's rows and cursors together, and gives what the device then knows. */
+async function applyPage(sql: Sql, run: SyncRun, page: PullResponse): Promise<SyncedVehicle[]> {
+  await applyRoles(sql, run, page.vehicles);
+  await keepLastVehicleData(sql);
+  await takePulledRows(sql, page.rows);
+  for (const [vehicleId, rows] of groupedBy(page.rows, (row) => row.vehicleId)) {
+    await writeCursor(sql, { vehicleId, revision: Math.max(...rows.map(({ revision }) => revision)) });
+    run.changed.add(vehicleId);
+  }
+  return readSyncedVehicles(sql);
+}
+
+/** Downloads until every vehicle, shared ones included, has caught up. Absence from an answer never deletes anything. */
+export async function pullChanges(run: SyncRun): Promise<void> {
+  let behind: Cursor[] = [];
+  let isListWhole: boolean;
+  do {
+    const asked = behind.slice(0, LIMITS.pullVehicles);
+    const page = await pullRows(run.http, asked, run.signal);
+    const clockOffset = page.serverTime - Date.now();
+    const known = await applyUnlessCancelled(run, async (sql) => {
+      await writeClockOffset(sql, clockOffset);
+      return applyPage(sql, run, page);
+    });
+
+    const latest = new Map(page.vehicles.map(({ id, revision }) => [id, revision]));
+    const readable = known.filter(({ role }) => role !== 'removed');
+    isListWhole = readable.every(({ vehicleId }) => latest.has(vehicleId));
+    behind = readable.filter(({ vehicleId, revision }) => revision < (latest.get(vehicleId) ?? 0));
+    const isStuck = behind.length > 0 && sinceParameter(behind.slice(0, LIMITS.pullVehicles)) === sinceParameter(asked);
+    if (isStuck) throw new Refusal('partialAnswer');
+  } while (behind.length > 0);
+
+  if (!isListWhole) throw new Refusal('partialAnswer');
+}

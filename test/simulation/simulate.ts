@@ -1,0 +1,54 @@
+import { readStampedRows } from '@/db/logRows/stamped';
+import { Refusal } from '@/domain/log/refusal';
+import type { StampedRow } from '@contract/rows';
+import { DRIVER_ACTIONS, OPENING_ACTIONS } from './actions';
+import type { SimulatedDevice, World } from './world';
+
+const STEPS = 60;
+
+function ignoreRefusal(error: unknown) {
+  if (!(error instanceof Refusal)) throw error;
+}
+
+/** Plays one seeded history, lets the network heal, and syncs everyone. Gives every row version that a driver wrote. */
+export async function simulate(world: World): Promise<StampedRow[]> {
+  const { clock, devices, network, pick, random } = world;
+  const written: StampedRow[] = [];
+
+  async function act(device: SimulatedDevice, action = pick(DRIVER_ACTIONS)) {
+    await action?.(device, world).catch(ignoreRefusal);
+    // A restore may not delete a shared vehicle, so the server is free to decline that one write.
+    written.push(
+      ...(await device.database.read((sql) =>
+        readStampedRows(sql, 'SELECT * FROM log_rows WHERE pending AND NOT (by_restore AND deleted)'),
+      )),
+    );
+  }
+
+  function turnTo(device: SimulatedDevice) {
+    clock.now += Math.floor(random() * 3);
+    clock.error = device.clockError;
+  }
+
+  for (const device of devices.slice(0, 1)) for (const action of OPENING_ACTIONS) await act(device, action);
+
+  network.isFaulty = true;
+  for (let step = 0; step < STEPS; step++) {
+    const device = pick(devices);
+    if (!device) continue;
+    turnTo(device);
+    if (random() < 0.6) await act(device);
+    else {
+      device.interruption = random() < 0.3 ? () => act(device) : null;
+      await device.sync().catch(ignoreRefusal);
+      device.interruption = null;
+    }
+  }
+
+  network.isFaulty = false;
+  for (const device of [...devices, ...devices, ...devices]) {
+    turnTo(device);
+    await device.sync();
+  }
+  return written;
+}
