@@ -21,6 +21,7 @@ export const LIMITS = {
   pullVehicles: 20,
   cloudBackupBytes: 20 * MEGABYTE,
   cloudBackups: 5,
+  participants: 10,
   displayName: 40,
   codeDigits: 8,
   codeAttempts: 5,

@@ -1,5 +1,5 @@
 import { HttpError } from './httpError';
-import type { Role } from './roles';
+import { FORMER_MEMBER, type Role } from './roles';
 import { rowSchema } from './rows';
 import type { Push, PushResult, ServedRow } from './wire';
 
@@ -56,13 +56,24 @@ export function mergePush({ vehicleId, rows }: Push, context: PushContext) {
   };
 }
 
-/** The logs of a deleted vehicle go with it. Each is stamped only just newer, so that bringing it back always wins. */
+/** The server's own changes are stamped only just newer, so that any later edit by a driver wins. */
+function asNextVersions(rows: ServedRow[], revision: number): ServedRow[] {
+  return rows.map((row, index) => ({ ...row, updatedAt: row.updatedAt + 1, revision: revision + index + 1 }));
+}
+
+/** The logs of a deleted vehicle go with it. */
 export function tombstonesFor(liveLogs: ServedRow[], revision: number): ServedRow[] {
-  return liveLogs.map((row, index) => ({
-    ...row,
-    updatedAt: row.updatedAt + 1,
-    deleted: true,
-    data: null,
-    revision: revision + index + 1,
-  }));
+  return asNextVersions(liveLogs, revision).map((row) => ({ ...row, deleted: true, data: null }));
+}
+
+function withoutPersonalDetails(row: ServedRow): ServedRow {
+  if (row.kind === 'fillUp' && row.data)
+    return { ...row, data: { ...row.data, notes: null, tags: [], stationName: null, lat: null, lng: null } };
+  if (row.kind === 'record' && row.data) return { ...row, data: { ...row.data, notes: null, vendor: null } };
+  return row;
+}
+
+/** What stays of a deleted account's entries on other people's vehicles: the numbers. */
+export function anonymised(rows: ServedRow[], revision: number): ServedRow[] {
+  return asNextVersions(rows, revision).map((row) => ({ ...withoutPersonalDetails(row), createdBy: FORMER_MEMBER }));
 }

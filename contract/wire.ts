@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
-import { ROLES } from './roles';
+import { INVITED_ROLES, ROLES } from './roles';
 import { idSchema, rowSchemaWith } from './rows';
 
 /** Sent with every call. A server that has moved on answers 426, so an old app never erases fields it does not know. */
@@ -45,10 +45,33 @@ export const pushResponseSchema = z.object({
   ),
 });
 
+export const inviteSchema = z.object({ vehicleId: idSchema, email: emailSchema, role: z.enum(INVITED_ROLES) });
+
+const participantSchema = z.object({
+  id: idSchema,
+  /** Null, like the name is empty, until they have accepted. */
+  accountId: idSchema.nullable(),
+  displayName: z.string(),
+  /** Only the owner is told addresses. */
+  email: z.string().nullable(),
+  role: z.enum(['owner', ...INVITED_ROLES]),
+  status: z.enum(['invited', 'accepted', 'removed']),
+});
+
+const invitationSchema = z.object({
+  vehicleId: idSchema,
+  vehicleName: z.string(),
+  ownerName: z.string(),
+  role: z.enum(INVITED_ROLES),
+});
+
 export const pullResponseSchema = z.object({
   serverTime: z.int(),
   /** Always all of the account's vehicles, whichever were asked for. */
-  vehicles: z.array(z.object({ id: idSchema, role: z.enum(ROLES), revision: z.int() })),
+  vehicles: z.array(
+    z.object({ id: idSchema, role: z.enum(ROLES), revision: z.int(), participants: z.array(participantSchema) }),
+  ),
+  invitations: z.array(invitationSchema),
   rows: z.array(servedRowSchema),
 });
 
@@ -76,6 +99,9 @@ export const sinceSchema = z
 export type Verification = z.infer<typeof verificationSchema>;
 export type Session = z.infer<typeof sessionSchema>;
 export type Account = Session['account'];
+export type Invite = z.infer<typeof inviteSchema>;
+export type Participant = z.infer<typeof participantSchema>;
+export type Invitation = z.infer<typeof invitationSchema>;
 export type Push = z.infer<typeof pushSchema>;
 export type ServedRow = z.infer<typeof servedRowSchema>;
 export type RefusedReason = z.infer<typeof refusedSchema>;

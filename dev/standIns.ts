@@ -9,9 +9,17 @@ const IS_DEMO = Boolean(process.env.EXPO_PUBLIC_DEMO);
 const FIRST_PLAN = IS_DEMO ? 'paid' : 'free';
 const PLAN_KEY = 'dev.plan';
 
-function lastingFakeBilling() {
-  const plan = AsyncStorage.getItem(PLAN_KEY).then((stored) => (stored ?? FIRST_PLAN) as Plan);
-  return fakeBilling(plan, (changed) => AsyncStorage.setItem(PLAN_KEY, changed));
+async function lasting<Value extends string>(key: string, first: Value): Promise<Value> {
+  const value = ((await AsyncStorage.getItem(key)) ?? first) as Value;
+  await AsyncStorage.setItem(key, value);
+  return value;
+}
+
+function lastingFakeBilling({ newId }: Services) {
+  return fakeBilling(lasting<Plan>(PLAN_KEY, FIRST_PLAN), {
+    purchaseId: lasting('dev.purchase', newId()),
+    onChange: (plan) => AsyncStorage.setItem(PLAN_KEY, plan),
+  });
 }
 
 /** The real services, with only what a development machine lacks replaced. */
@@ -21,7 +29,7 @@ export function withStandIns(real: Services, serverHost: string): Services {
     ...real,
     // With no port, this is the preview build, which is served from the same origin as its server.
     server: real.server ?? { baseURL: port ? `http://${serverHost}:${port}/api` : '/api' },
-    billing: lastingFakeBilling(),
+    billing: lastingFakeBilling(real),
     ClusterMap: real.ClusterMap ?? KeylessMap,
     async openDatabase(onBlocked) {
       const database = await real.openDatabase(onBlocked);

@@ -11,7 +11,15 @@ export const VEHICLE_ID = '00000000-0000-4000-8000-000000000001';
 export const METRIC: Settings = { ...defaultSettings('DE'), currency: 'USD' };
 
 export function aVehicle(fields: Partial<Vehicle> = {}): Vehicle {
-  return { ...blankVehicle(METRIC), id: VEHICLE_ID, role: 'owner', name: 'Civic', createdAt: 1, ...fields };
+  return {
+    ...blankVehicle(METRIC),
+    id: VEHICLE_ID,
+    role: 'owner',
+    participants: [],
+    name: 'Civic',
+    createdAt: 1,
+    ...fields,
+  };
 }
 
 export function anotherVehicle(fields: Partial<Vehicle> = {}): Vehicle {

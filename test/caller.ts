@@ -5,6 +5,7 @@ import type { FillUp } from '@/domain/log/entities';
 import { fillUpSchema, type StampedRow, vehicleSchema } from '@contract/rows';
 import { FORMAT_HEADER, type PullResponse, type PushResponse, type Session } from '@contract/wire';
 import { aFillUp, aVehicle } from './builders';
+import { fakeReceipt, type Plan } from './fakeBilling';
 import type { RealServer } from './realServer';
 
 export type AnyServer = Pick<RealServer, 'codeFor'> & { address: ServerAddress };
@@ -77,3 +78,34 @@ export async function anOwner(server: AnyServer) {
   await owner.push(vehicleId, [vehicleRow(vehicleId)]);
   return { owner, vehicleId };
 }
+
+/** A paying owner's vehicle, and ways to bring other people into its share. */
+export async function aShare(server: AnyServer) {
+  const { owner, vehicleId } = await anOwner(server);
+  const subscribe = (plan: Plan) => owner.http.post('/billing/verify', fakeReceipt(plan, owner.account.id));
+  const invite = (email: string, role = 'editor') => owner.http.post('/shares', { vehicleId, email, role });
+  await subscribe('paid');
+
+  async function anInvitee(role?: string) {
+    const invitee = await aCaller(server, { displayName: 'Member' });
+    await invite(invitee.account.email, role);
+    return invitee;
+  }
+
+  async function aMember(role?: string) {
+    const member = await anInvitee(role);
+    await member.http.post(`/shares/${vehicleId}/accept`);
+    return member;
+  }
+
+  async function remove({ account }: Caller) {
+    const participant = (await owner.pull()).data.vehicles[0]?.participants.find(
+      ({ email }) => email === account.email,
+    );
+    return owner.http.delete(`/shares/${vehicleId}/participants/${participant?.id}`);
+  }
+
+  return { owner, vehicleId, subscribe, invite, anInvitee, aMember, remove };
+}
+
+export type Share = Awaited<ReturnType<typeof aShare>>;

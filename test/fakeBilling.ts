@@ -1,6 +1,7 @@
 import { type Entitlement, freeEntitlement, paidUntil } from '@/domain/tier/entitlement';
 import { DAY_MS } from '@/domain/time/calendar';
 import type { Billing, SaveEntitlement } from '@/services/billing/billing';
+import type { Receipt } from '@contract/store';
 
 export type Plan = 'free' | 'paid' | 'lapsed';
 
@@ -9,8 +10,20 @@ export function entitlementFor(plan: Plan): Entitlement {
   return paidUntil(Date.now() + (plan === 'paid' ? 365 : -1) * DAY_MS);
 }
 
+export function fakeReceipt(plan: Plan, purchaseId: string): Receipt {
+  return { store: 'google', token: `${purchaseId}:${plan}` };
+}
+
+interface Memory {
+  purchaseId: string | Promise<string>;
+  onChange?: (plan: Plan) => unknown;
+}
+
 /** A store in which buying always works. */
-export function fakeBilling(initial: Plan | Promise<Plan>, onChange?: (plan: Plan) => unknown) {
+export function fakeBilling(
+  initial: Plan | Promise<Plan>,
+  { purchaseId, onChange }: Memory = { purchaseId: 'purchase' },
+) {
   let plan = initial;
   let save: SaveEntitlement | undefined;
   const getStatus = async () => entitlementFor(await plan);
@@ -25,6 +38,7 @@ export function fakeBilling(initial: Plan | Promise<Plan>, onChange?: (plan: Pla
     getStatus,
     getPrice: async () => '$11.99',
     buy: () => changeTo('paid').then(getStatus),
+    getReceipt: async () => ((await plan) === 'free' ? null : fakeReceipt(await plan, await purchaseId)),
     restore: getStatus,
     // A real store's subscription page is where people cancel, so this one ends the subscription on the spot.
     manage: () => changeTo('lapsed'),

@@ -1,29 +1,27 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import { scratchDatabase } from '../dev/server/database';
 import { codeIn, createDevApp } from '../dev/server/devApp';
 import type { ServerParts } from '../server/src/app';
 import type { Mail } from '../server/src/mailer';
+import { serveOnLoopback } from './loopback';
 
 /** The real server on a loopback port, with a PostgreSQL database of its own. */
 export async function startRealServer(parts?: Partial<ServerParts>) {
   const database = await scratchDatabase();
   const mails: Mail[] = [];
   const { app, pool } = await createDevApp(database.url, (mail) => mails.push(mail), parts);
-  const listener = app.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
+  const { url, close } = await serveOnLoopback(app);
 
   return {
     pool,
     mails,
-    address: { baseURL: `http://127.0.0.1:${(listener.address() as AddressInfo).port}` },
+    address: { baseURL: url },
     async codeFor(email: string) {
       // Tests sign in far more often than a person may.
       await pool.query('DELETE FROM rate_limits');
       return codeIn(mails.findLast(({ to }) => to === email));
     },
     async stop() {
-      listener.close().closeAllConnections();
+      close();
       await pool.end();
       await database.drop();
     },

@@ -23,7 +23,7 @@ export interface LogContents {
 export function storeLog(database: Database, contents: LogContents) {
   const { plan = 'free', settings, vehicles = [aVehicle()], fillUps = [], records = [] } = contents;
   return database.write(async (sql) => {
-    await writeEntitlement(sql, entitlementFor(plan));
+    await writeEntitlement(sql, 'store', entitlementFor(plan));
     await writeSettings(sql, { ...METRIC, ...settings });
     await writeEdits(sql, [
       ...vehicles.map((vehicle) => vehicleEdit(vehicle.id, vehicle)),

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { HttpError } from '@contract/httpError';
 import { LIMITS } from '@contract/limits';
+import { anonymised } from '@contract/merge';
 import { backupNameSchema, codeRequestSchema, type Session, verificationSchema } from '@contract/wire';
-import { accountOf, type FakeRequest, type FakeRoute } from './state';
+import { accountOf, type FakeRequest, type FakeRoute, keepRows, roleOn } from './state';
 
 /** The fake server mails nothing, and takes this code for every address. */
 export const FAKE_CODE = '12345678';
@@ -36,7 +37,18 @@ function removeAccount(call: FakeRequest) {
   const account = accountOf(call);
   state.accounts = state.accounts.filter((other) => other !== account);
   for (const vehicle of state.vehicles.values()) {
-    if (vehicle.ownerId === account.id) Object.assign(vehicle, { ownerId: null, rows: new Map() });
+    if (roleOn(vehicle, account) === 'owner') {
+      vehicle.rows.clear();
+      for (const participant of vehicle.participants) participant.status = 'removed';
+    }
+    keepRows(
+      vehicle,
+      anonymised(
+        [...vehicle.rows.values()].filter(({ createdBy }) => createdBy === account.id),
+        vehicle.revision,
+      ),
+    );
+    vehicle.participants = vehicle.participants.filter(({ email }) => email !== account.email);
   }
 }
 

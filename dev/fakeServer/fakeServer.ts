@@ -1,18 +1,19 @@
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import { HttpError } from '@contract/httpError';
-import { FORMAT_HEADER, type PullResponse } from '@contract/wire';
+import { FORMAT_HEADER } from '@contract/wire';
 import { ACCOUNT_ROUTES } from './accountRoutes';
+import { SHARE_ROUTES } from './shareRoutes';
 import { emptyState } from './state';
 import { SYNC_ROUTES } from './syncRoutes';
 
-const ROUTES = [...ACCOUNT_ROUTES, ...SYNC_ROUTES];
+const ROUTES = [...ACCOUNT_ROUTES, ...SYNC_ROUTES, ...SHARE_ROUTES];
 
 export interface Switches {
   delayMs?: number;
   offline?: boolean;
   /** Answers every push with 403. */
   forbidden?: boolean;
-  /** Answers every pull with no vehicles and no rows. */
+  /** Leaves the vehicles, the rows and the results out of every answer about sync. */
   partial?: boolean;
   /** Answers everything with this status. */
   status?: number;
@@ -38,15 +39,18 @@ export function fakeServer(clock = () => Date.now()) {
       if (!path) continue;
       const token = String(headers.get('Authorization')).replace('Bearer ', '');
       const body = handle({ state, token, path, query: { ...(params as object) }, text: data ?? '', now: clock() });
-      return switches.partial && route.endsWith('/pull') ? { ...(body as PullResponse), vehicles: [], rows: [] } : body;
+      return switches.partial && route.includes('/sync/')
+        ? { ...(body as object), vehicles: [], rows: [], results: [] }
+        : body;
     }
     throw new HttpError(404, 'No such route.');
   }
 
-  function respond(route: string, config: InternalAxiosRequestConfig<string>): AxiosResponse {
+  async function respond(route: string, config: InternalAxiosRequestConfig<string>): Promise<AxiosResponse> {
     const response = { config, headers: {}, status: 200, statusText: '' };
     try {
-      const body = answer(route, config);
+      const body = await answer(route, config);
+      if (body === undefined) return { ...response, status: 204, data: '' };
       return { ...response, data: typeof body === 'string' ? body : JSON.stringify(body) };
     } catch (error) {
       return { ...response, status: error instanceof HttpError ? error.status : 400, data: '' };
@@ -61,7 +65,7 @@ export function fakeServer(clock = () => Date.now()) {
     if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, Math.min(delayMs, timeout)));
     if (offline || delayMs > timeout) throw new AxiosError('No answer', AxiosError.ERR_NETWORK, config);
 
-    const response = respond(route, config);
+    const response = await respond(route, config);
     await meanwhile?.(route);
     if (losesAnswers) throw new AxiosError('No answer', AxiosError.ERR_NETWORK, config);
     if (!config.validateStatus?.(response.status))

@@ -1,12 +1,14 @@
 import { HttpError } from '@contract/httpError';
 import type { Role } from '@contract/roles';
-import type { Account, ServedRow } from '@contract/wire';
+import type { Account, Participant, ServedRow } from '@contract/wire';
+import { fakeStoreVerifier } from '@test/fakeStoreVerifier';
 
 export interface FakeVehicle {
   id: string;
-  ownerId: string | null;
   revision: number;
   rows: Map<string, ServedRow>;
+  /** The owner first. */
+  participants: Participant[];
 }
 
 export function emptyState() {
@@ -15,6 +17,8 @@ export function emptyState() {
     codes: new Map<string, { email: string; attempts: number }>(),
     sessions: new Map<string, Account>(),
     vehicles: new Map<string, FakeVehicle>(),
+    store: fakeStoreVerifier(),
+    purchases: new Map<string, { accountId: string; expiresAt: number }>(),
     backups: new Map<string, string>(),
   };
 }
@@ -40,7 +44,9 @@ export function accountOf({ state, token }: FakeRequest): Account {
 }
 
 export function roleOn(vehicle: FakeVehicle | undefined, account: Account): Role | null {
-  return vehicle?.ownerId === account.id ? 'owner' : null;
+  const participant = vehicle?.participants.find(({ accountId }) => accountId === account.id);
+  if (!participant) return null;
+  return participant.status === 'accepted' ? participant.role : 'removed';
 }
 
 export function keepRows(vehicle: FakeVehicle, rows: ServedRow[]): void {

@@ -1,9 +1,10 @@
 import { pino } from 'pino';
+import { fakeStoreVerifier } from '@test/fakeStoreVerifier';
 import { createApp, type ServerParts } from '../../server/src/app';
 import type { Mail, Mailer } from '../../server/src/mailer';
 import { openPool } from '../../server/src/postgres';
 
-/** The real server, with its mail handed to a callback instead of being sent. */
+/** The real server, with a stand-in for the stores, and its mail handed to a callback instead of being sent. */
 export async function createDevApp(
   databaseUrl: string,
   onMail: (mail: Mail) => unknown,
@@ -16,7 +17,17 @@ export async function createDevApp(
       await onMail(mail);
     },
   };
-  return { pool, app: createApp({ pool, mailer, logger, codeSecret: 'development only', ...parts }) };
+  return {
+    pool,
+    app: createApp({
+      pool,
+      mailer,
+      logger,
+      receiptVerifier: { google: fakeStoreVerifier() },
+      codeSecret: 'development only',
+      ...parts,
+    }),
+  };
 }
 
 export function codeIn(mail: Mail | undefined): string {

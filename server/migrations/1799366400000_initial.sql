@@ -42,6 +42,32 @@ CREATE TABLE log_rows (
 );
 CREATE INDEX ON log_rows (vehicle_id, revision);
 
+-- An invitation is tied to an address and holds no secret. The account is known once it has been accepted.
+CREATE TABLE participants (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  vehicle_id uuid NOT NULL REFERENCES vehicles,
+  email text NOT NULL,
+  account_id uuid REFERENCES accounts ON DELETE CASCADE,
+  role text NOT NULL CHECK (role IN ('editor', 'viewer')),
+  status text NOT NULL CHECK (status IN ('invited', 'accepted', 'removed')),
+  invited_until timestamptz NOT NULL,
+  UNIQUE (vehicle_id, email)
+);
+CREATE INDEX ON participants (email);
+CREATE INDEX ON participants (account_id);
+
+CREATE TABLE purchases (
+  store text NOT NULL,
+  id text NOT NULL,
+  account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  -- Both in milliseconds. A purchase that gives nothing expires at 0.
+  expires_at bigint NOT NULL,
+  checked_at bigint NOT NULL,
+  is_replaced boolean NOT NULL DEFAULT false,
+  PRIMARY KEY (store, id)
+);
+CREATE INDEX ON purchases (account_id);
+
 CREATE TABLE backups (
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
   name text NOT NULL,

@@ -7,14 +7,18 @@ import { LIMITS } from '@contract/limits';
 import { accountRoutes, signInRoutes } from './auth/routes';
 import { requireSession } from './auth/sessions';
 import { backupRoutes } from './backups/routes';
+import { billingRoutes } from './billing/routes';
+import type { ReceiptVerifier } from './billing/verifier';
 import type { Mailer } from './mailer';
 import { answerErrors, logRequests, requireFormat } from './middleware';
+import { shareRoutes } from './shares/routes';
 import { syncRoutes } from './sync/routes';
 
 /** Everything that the server talks to. It keeps no state of its own, so any number can share one database. */
 export interface ServerParts {
   pool: Pool;
   mailer: Mailer;
+  receiptVerifier: ReceiptVerifier;
   logger: Logger;
   codeSecret: string;
   trustedProxies?: number;
@@ -35,7 +39,7 @@ export function createApp(parts: ServerParts): Express {
 
   // A large body is read only once its sender is known. Backups are stored unparsed.
   app.use(requireSession(pool), backupRoutes(parts), express.json({ limit: LIMITS.pushBytes }));
-  app.use(syncRoutes(parts), accountRoutes(parts));
+  app.use(syncRoutes(parts), shareRoutes(parts), billingRoutes(parts), accountRoutes(parts));
 
   app.use(answerErrors(logger));
   return app;

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { pino } from 'pino';
 import { createApp } from './app';
+import { connectToStores } from './billing/stores';
 import { readConfig } from './config';
 import { smtpMailer } from './mailer';
 import { openPool } from './postgres';
@@ -17,6 +18,7 @@ async function main() {
     pool,
     logger,
     mailer: smtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    receiptVerifier: connectToStores(config),
     codeSecret: config.CODE_SECRET,
     trustedProxies: config.TRUSTED_PROXIES,
   }).listen(config.PORT);

@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { aFillUp, anotherVehicle, aRecord, aVehicle, full, weekly } from '@test/builders';
-import { enter, logFillUp, openVehicle, tap, tapInTurn } from '@test/driver';
+import { aFamily } from '@test/device';
+import { enter, letTimePass, logFillUp, openVehicle, tap, tapInTurn } from '@test/driver';
 import { renderApp } from '@test/renderApp';
+import { fakeServer } from '../../dev/fakeServer/fakeServer';
 
 test('1. Fresh install: onboarding leads to an empty Vehicles screen', async () => {
   await renderApp({ isFreshInstall: true });
@@ -85,6 +87,23 @@ test('10. Backup and restore: a fill-up added since the backup is gone', async (
   await tapInTurn('Back', 'Settings', 'Backup', 'Choose a backup', 'Restore', 'Replace', 'Back', 'Back');
 
   expect(screen.getByRole('button', { name: /^Civic, odometer 1,000 km/ })).toBeOnTheScreen();
+});
+
+test('11. Shared sync failure: an offline edit outlasts a partial response, marked pending', async () => {
+  const server = fakeServer();
+  await renderApp({ server, device: (await aFamily(server)).member });
+  server.setSwitches({ offline: true });
+  await openVehicle();
+  await logFillUp('1500', '40');
+  await letTimePass(5000);
+
+  server.setSwitches({ partial: true });
+  await tapInTurn('Back', 'Settings', /^Sync & Sharing/, 'Sync now');
+  expect(screen.getByRole('status')).toHaveTextContent(/Error.*incomplete/);
+  await tapInTurn('Back', 'Back');
+  await openVehicle();
+
+  expect(screen.getByRole('button', { name: /1,500 km, 8\.0 L\/100 km, Pending/ })).toBeOnTheScreen();
 });
 
 test('12. Lapsed tier: two of three vehicles turn read-only and none is lost', async () => {

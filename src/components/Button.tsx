@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { RADIUS, SPACE } from '@/theme/scale';
 import { themedStyles, useTheme } from '@/theme/theme';
@@ -16,15 +17,32 @@ interface ButtonProps {
   disabled?: boolean;
 }
 
-export function Button({ label, onPress, preset = 'main', icon, isBusy = false, disabled = false }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  preset = 'main',
+  icon,
+  isBusy: isHeld = false,
+  disabled = false,
+}: ButtonProps) {
+  const [isWorking, setIsWorking] = useState(false);
+  const isBusy = isHeld || isWorking;
   const styles = useStyles();
   const { palette } = useTheme();
   const color = LABEL_COLORS[preset];
 
+  /** Work that takes a while shows a spinner, and cannot be started twice. */
+  function press() {
+    const work = onPress();
+    if (!(work instanceof Promise)) return;
+    setIsWorking(true);
+    return work.finally(() => setIsWorking(false));
+  }
+
   return (
     <Touchable
       label={label}
-      onPress={onPress}
+      onPress={press}
       disabled={disabled || isBusy}
       aria-busy={isBusy}
       style={[styles.button, styles[preset]]}

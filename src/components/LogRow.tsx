@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
-import type { Log } from '@/domain/log/entities';
+import type { Log, Vehicle } from '@/domain/log/entities';
 import { useIsSyncOn } from '@/hooks/useSync';
 import { t } from '@/i18n';
+import { describeAuthor } from '@/i18n/authorText';
 import { SPACE } from '@/theme/scale';
 import { AppText } from './AppText';
 import { Badge, type BadgeProps } from './Badge';
@@ -16,14 +17,28 @@ interface LogRowProps {
   figure?: string;
   marks?: BadgeProps[];
   log: Log;
+  vehicle: Vehicle;
+  accountId: string | undefined;
   onPress: () => void;
 }
 
 /** One log in a list: what and how much on the first line, the details on the second. */
-export function LogRow({ title, subtitle, cost, details, figure, marks = [], log, onPress }: LogRowProps) {
+export function LogRow({
+  title,
+  subtitle,
+  cost,
+  details,
+  figure,
+  marks = [],
+  log,
+  vehicle,
+  accountId,
+  onPress,
+}: LogRowProps) {
+  const author = describeAuthor(vehicle, log, accountId);
   const badges: BadgeProps[] =
     useIsSyncOn() && log.pending ? [...marks, { label: t('sync.pending'), color: 'info' }] : marks;
-  const spoken = [title, subtitle, cost, details, figure, ...badges.map((badge) => badge.label)];
+  const spoken = [title, subtitle, cost, details, figure, ...badges.map((badge) => badge.label), author];
   return (
     <CardButton label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={styles.card}>
       <Row spread>
@@ -46,6 +61,11 @@ export function LogRow({ title, subtitle, cost, details, figure, marks = [], log
           <Badge key={badge.label} {...badge} />
         ))}
       </Row>
+      {author && (
+        <AppText preset="caption" color="muted">
+          {author}
+        </AppText>
+      )}
     </CardButton>
   );
 }

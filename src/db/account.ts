@@ -1,4 +1,4 @@
-import type { Account } from '@contract/wire';
+import type { Account, Invitation } from '@contract/wire';
 import type { Sql } from './database';
 
 /** The account that this log belongs to. It is remembered after signing out. */
@@ -6,11 +6,24 @@ export interface LocalAccount {
   id: string;
   email: string;
   syncEnabled: boolean;
+  invitations: Invitation[];
 }
 
 export async function readAccount(sql: Sql): Promise<LocalAccount | null> {
-  const [row] = await sql.query<{ id: string; email: string; sync_enabled: number }>('SELECT * FROM account');
-  return row ? { id: row.id, email: row.email, syncEnabled: row.sync_enabled === 1 } : null;
+  const [row] = await sql.query<{ id: string; email: string; sync_enabled: number; invitations: string }>(
+    'SELECT * FROM account',
+  );
+  if (!row) return null;
+  return {
+    id: row.id,
+    email: row.email,
+    syncEnabled: row.sync_enabled === 1,
+    invitations: JSON.parse(row.invitations) as Invitation[],
+  };
+}
+
+export async function writeInvitations(sql: Sql, invitations: Invitation[]): Promise<void> {
+  await sql.query('UPDATE account SET invitations = ?', [JSON.stringify(invitations)]);
 }
 
 export async function rememberAccount(sql: Sql, { id, email }: Account): Promise<void> {

@@ -24,6 +24,7 @@ const MIGRATIONS = [
     vehicle_id TEXT PRIMARY KEY,
     role TEXT NOT NULL,
     revision INTEGER NOT NULL DEFAULT 0,
+    participants TEXT NOT NULL DEFAULT '[]',
     -- The vehicle before someone else deleted it, for showing and exporting the unsent logs that it leaves.
     last_data TEXT
   );
@@ -32,6 +33,7 @@ const MIGRATIONS = [
     id TEXT PRIMARY KEY,
     email TEXT NOT NULL,
     sync_enabled INTEGER NOT NULL,
+    invitations TEXT NOT NULL DEFAULT '[]',
     clock_offset INTEGER NOT NULL DEFAULT 0
   );
 

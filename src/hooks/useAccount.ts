@@ -6,6 +6,7 @@ import { hideToast } from '@/store/toast';
 import type { Session } from '@contract/wire';
 import { sessionQuery, WHOLE_LOG } from './queries';
 import { type RunningApp, useApp } from './useApp';
+import { tierCheckQuery } from './usePlan';
 
 export function useSession() {
   const { database, secrets } = useApp();
@@ -21,6 +22,7 @@ function useAccountChange<Input = void>(change: (app: RunningApp, input: Input) 
     async onSettled() {
       await queryClient.refetchQueries(WHOLE_LOG);
       void app.sync.now();
+      void queryClient.refetchQueries(tierCheckQuery(app));
     },
   }).mutateAsync;
 }

@@ -10,12 +10,13 @@ import { useEffect } from 'react';
 import type { Database } from '@/db/database';
 import { writeEntitlement } from '@/db/entitlements';
 import { type Entitlement, isPaidNow } from '@/domain/tier/entitlement';
+import { refreshAccountTier } from '@/services/billing/accountTier';
 import type { Billing } from '@/services/billing/billing';
 import { planQuery } from './queries';
 import { type RunningApp, useApp } from './useApp';
 import { useForeground } from './useForeground';
 
-const STORE_PATIENCE_MS = 5000;
+const PATIENCE_MS = 5000;
 
 /** The cached entitlement, which holds until its expiry whether or not the store can be reached. */
 export function usePlan() {
@@ -23,18 +24,19 @@ export function usePlan() {
 }
 
 async function saveEntitlement(database: Database, queryClient: QueryClient, entitlement: Entitlement) {
-  await database.write((sql) => writeEntitlement(sql, entitlement));
+  await database.write((sql) => writeEntitlement(sql, 'store', entitlement));
   await queryClient.refetchQueries(planQuery(database));
 }
 
-function storeCheckQuery({ billing, database }: RunningApp) {
+/** Asks the store, then the account's server. Either may be out of reach, which leaves its cached answer in place. */
+export function tierCheckQuery(app: RunningApp) {
   return queryOptions({
-    queryKey: ['storeCheck'],
+    queryKey: ['tierCheck'],
     async queryFn({ client }) {
-      const entitlement = await billing?.getStatus().catch(() => null);
-      if (entitlement) await saveEntitlement(database, client, entitlement);
-      // With no word from the store, the cached entitlement may still have run out.
-      else await client.refetchQueries(planQuery(database));
+      const entitlement = await app.billing?.getStatus().catch(() => null);
+      if (entitlement) await saveEntitlement(app.database, client, entitlement);
+      await refreshAccountTier(app).catch(() => undefined);
+      await client.refetchQueries(planQuery(app.database));
       return null;
     },
   });
@@ -48,16 +50,16 @@ export function useStoreUpdates(): void {
     () => app.billing?.listen((entitlement) => saveEntitlement(app.database, queryClient, entitlement)),
     [app, queryClient],
   );
-  useForeground(useQuery(storeCheckQuery(app)).refetch);
+  useForeground(useQuery(tierCheckQuery(app)).refetch);
 }
 
-/** Just after launch the cache may not know of a renewal yet, so a "no" waits for the store's first answer. */
+/** Just after launch the cache may not know of a renewal yet, so a "no" waits for the first check. */
 export function useConfirmPaid(): () => Promise<boolean> {
   const app = useApp();
   const queryClient = useQueryClient();
   return async () => {
-    const patience = new Promise((resolve) => setTimeout(resolve, STORE_PATIENCE_MS));
-    await Promise.race([queryClient.ensureQueryData(storeCheckQuery(app)), patience]);
+    const patience = new Promise((resolve) => setTimeout(resolve, PATIENCE_MS));
+    await Promise.race([queryClient.ensureQueryData(tierCheckQuery(app)), patience]);
     return (await queryClient.ensureQueryData(planQuery(app.database))).isPaid;
   };
 }
@@ -67,13 +69,14 @@ export function useStorePrice(billing: Billing) {
 }
 
 export function usePurchase(billing: Billing) {
-  const { database } = useApp();
+  const app = useApp();
   const queryClient = useQueryClient();
   return useMutation({
     async mutationFn(action: 'buy' | 'restore') {
       const result = await billing[action]();
       if (typeof result === 'string') return result;
-      await saveEntitlement(database, queryClient, result);
+      await saveEntitlement(app.database, queryClient, result);
+      refreshAccountTier(app).catch(() => undefined);
       return isPaidNow(result) ? 'paid' : 'nothingToRestore';
     },
   });

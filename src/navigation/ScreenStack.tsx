@@ -11,6 +11,7 @@ import { OwnershipScreen } from '@/screens/records/OwnershipScreen';
 import { RecordEditorScreen } from '@/screens/records/RecordEditorScreen';
 import { LegalScreen } from '@/screens/settings/LegalScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { SharingScreen } from '@/screens/sharing/SharingScreen';
 import { SyncScreen } from '@/screens/sync/SyncScreen';
 import { UpgradeScreen } from '@/screens/upgrade/UpgradeScreen';
 import { ArchiveScreen } from '@/screens/vehicles/ArchiveScreen';
@@ -56,6 +57,7 @@ export function ScreenStack() {
             <Stack.Screen name="RecordEditor" component={RecordEditorScreen} />
             <Stack.Screen name="ArchiveVehicle" component={ArchiveScreen} />
             <Stack.Screen name="Ownership" component={OwnershipScreen} />
+            <Stack.Screen name="Sharing" component={SharingScreen} />
             <Stack.Screen name="Analytics" component={AnalyticsScreen} />
             <Stack.Screen name="Map" component={MapScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -9,6 +9,7 @@ export type Routes = {
   Vehicles: undefined;
   VehicleDetail: { vehicleId: string; screen?: keyof VehicleTabRoutes };
   ArchiveVehicle: { vehicleId: string };
+  Sharing: { vehicleId: string };
   Ownership: { vehicleId: string };
   /** `followsId` names the record whose due item this one settles. */
   RecordEditor: { vehicleId: string; recordId?: string; followsId?: string };

@@ -1,9 +1,12 @@
+import { acceptShare, removeParticipant, sendInvite } from '@/api/shares';
+import { pullRows } from '@/api/sync';
 import { readArchive } from '@/domain/backup/archive';
 import { createBackup, restoreBackup } from '@/services/backup/backup';
 import { deleteLog } from '@/services/log/editLogs';
 import { addVehicle, changeVehicle, deleteVehicle } from '@/services/log/editVehicles';
+import { INVITED_ROLES } from '@contract/roles';
 import { aFillUp, aVehicle, METRIC } from '../builders';
-import type { Device } from '../device';
+import { type Device, MEMBER_EMAIL, OWNER_EMAIL } from '../device';
 import type { SimulatedDevice, World } from './world';
 
 type Action = (device: SimulatedDevice, world: World) => Promise<unknown>;
@@ -46,6 +49,29 @@ const backUp: Action = async (device) => {
 const restore: Action = async ({ database, backup }) =>
   backup && database.write((sql) => restoreBackup(sql, backup, METRIC));
 
+const inviteTheOther: Action = async ({ http, stored, account }, { pick }) => {
+  const vehicle = pick(await stored.vehicles());
+  const email = account.email === OWNER_EMAIL ? MEMBER_EMAIL : OWNER_EMAIL;
+  if (vehicle)
+    await sendInvite(http, {
+      vehicleId: vehicle.id,
+      email,
+      role: pick(['editor', ...INVITED_ROLES] as const) ?? 'editor',
+    });
+};
+
+const acceptInvitations: Action = async ({ http }) => {
+  for (const { vehicleId } of (await pullRows(http, [])).invitations) await acceptShare(http, vehicleId);
+};
+
+const removeTheOther: Action = async ({ http, stored }, { pick }) => {
+  const vehicle = pick(await stored.vehicles());
+  const member = vehicle?.participants[1];
+  if (member) await removeParticipant(http, vehicle.id, member.id);
+};
+
+const sync: Action = (device) => device.sync();
+
 /** What a driver does between syncs. The commoner things are listed more often. */
 export const DRIVER_ACTIONS = [
   addCar,
@@ -63,4 +89,7 @@ export const DRIVER_ACTIONS = [
   restore,
 ];
 
-export const OPENING_ACTIONS = [addCar, addCar, addFillUp];
+export const SHARING_ACTIONS = [inviteTheOther, inviteTheOther, acceptInvitations, acceptInvitations, removeTheOther];
+
+/** What each device does first, so that every history has shared vehicles in it. */
+export const OPENING_ACTIONS = [addCar, addFillUp, sync, inviteTheOther, acceptInvitations, sync];

@@ -1,7 +1,7 @@
 import { readStampedRows } from '@/db/logRows/stamped';
 import { Refusal } from '@/domain/log/refusal';
 import type { StampedRow } from '@contract/rows';
-import { DRIVER_ACTIONS, OPENING_ACTIONS } from './actions';
+import { DRIVER_ACTIONS, OPENING_ACTIONS, SHARING_ACTIONS } from './actions';
 import type { SimulatedDevice, World } from './world';
 
 const STEPS = 60;
@@ -15,7 +15,7 @@ export async function simulate(world: World): Promise<StampedRow[]> {
   const { clock, devices, network, pick, random } = world;
   const written: StampedRow[] = [];
 
-  async function act(device: SimulatedDevice, action = pick(DRIVER_ACTIONS)) {
+  async function act(device: SimulatedDevice, action = pick([...DRIVER_ACTIONS, ...SHARING_ACTIONS])) {
     await action?.(device, world).catch(ignoreRefusal);
     // A restore may not delete a shared vehicle, so the server is free to decline that one write.
     written.push(
@@ -30,7 +30,7 @@ export async function simulate(world: World): Promise<StampedRow[]> {
     clock.error = device.clockError;
   }
 
-  for (const device of devices.slice(0, 1)) for (const action of OPENING_ACTIONS) await act(device, action);
+  for (const device of devices) for (const action of OPENING_ACTIONS) await act(device, action);
 
   network.isFaulty = true;
   for (let step = 0; step < STEPS; step++) {

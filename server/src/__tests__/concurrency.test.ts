@@ -1,5 +1,6 @@
-import { anOwner, askForCode, callerWith, fillUpRow } from '@test/caller';
+import { anOwner, aShare, askForCode, callerWith, fillUpRow } from '@test/caller';
 import { type RealServer, startRealServer } from '@test/realServer';
+import { transaction } from '../postgres';
 
 let server: RealServer;
 beforeAll(async () => void (server = await startRealServer()));
@@ -38,4 +39,20 @@ it('gives parallel guesses five tries in all', async () => {
   expect((await server.pool.query('SELECT attempts FROM sign_in_codes WHERE id = $1', [requestId])).rows).toEqual([
     { attempts: 5 },
   ]);
+});
+
+it('refuses an editor’s push that was waiting on the lock while they were removed', async () => {
+  const { vehicleId, aMember } = await aShare(server);
+  const editor = await aMember();
+  const waitingForLock = `SELECT FROM pg_stat_activity WHERE wait_event_type = 'Lock' AND datname = current_database()`;
+
+  const { push } = await transaction(server.pool, async (removal) => {
+    await removal.query('SELECT FROM vehicles WHERE id = $1 FOR UPDATE', [vehicleId]);
+    const waiting = editor.push(vehicleId, [fillUpRow(vehicleId)], false);
+    while ((await server.pool.query(waitingForLock)).rowCount === 0);
+    await removal.query(`UPDATE participants SET status = 'removed' WHERE vehicle_id = $1`, [vehicleId]);
+    return { push: waiting };
+  });
+
+  expect((await push).status).toBe(403);
 });

@@ -1,6 +1,6 @@
 import { pino } from 'pino';
 import { LIMITS } from '@contract/limits';
-import { aCaller, anAddress, anOwner, askForCode, callerWith, fillUpRow } from '@test/caller';
+import { aCaller, anAddress, anOwner, aShare, askForCode, callerWith, fillUpRow } from '@test/caller';
 import { type RealServer, startRealServer } from '@test/realServer';
 import { codeIn } from '../../../dev/server/devApp';
 import { sweepExpired } from '../sweep';
@@ -66,4 +66,21 @@ it('logs no code, token, address or row', async () => {
   expect(logged.join()).not.toMatch(
     new RegExp([owner.token, owner.account.email, `\\b${codeIn(server.mails.at(-1))}\\b`, 'private note'].join('|')),
   );
+});
+
+it('mails an invitation whose headers hold nothing that a user wrote', async () => {
+  const email = anAddress();
+
+  await (await aShare(server)).invite(email);
+
+  expect(server.mails.at(-1)).toMatchObject({ to: email, subject: 'You are invited to a vehicle in Brimlog' });
+  expect(server.mails.at(-1)?.text).toContain('Owner has invited you to help keep the log of "Civic"');
+});
+
+it('lets an invitation lapse after 7 days', async () => {
+  const { vehicleId, anInvitee } = await aShare(server);
+  const invitee = await anInvitee();
+  await server.pool.query(`UPDATE participants SET invited_until = invited_until - interval '7 days'`);
+
+  expect((await invitee.http.post(`/shares/${vehicleId}/accept`)).status).toBe(404);
 });

@@ -18,5 +18,12 @@ export async function lockVehicle(
     [vehicleId],
   );
   if (!vehicle) return { role: null, revision: 0 };
-  return { role: vehicle.owner_id === account.id ? 'owner' : null, revision: vehicle.revision };
+  if (vehicle.owner_id === account.id) return { role: 'owner', revision: vehicle.revision };
+
+  // A statement of its own: joined to the lock, it would read the role as it was before the wait.
+  const { rows } = await client.query<{ role: Role }>(
+    `SELECT role FROM participants WHERE vehicle_id = $1 AND account_id = $2 AND status = 'accepted'`,
+    [vehicleId, account.id],
+  );
+  return { role: rows[0]?.role ?? null, revision: vehicle.revision };
 }

@@ -7,7 +7,8 @@ import { liveRows, rowsWithIds, storeRows } from './rows';
 
 async function involvesOthers(client: Queryable, vehicleId: string, account: Account): Promise<boolean> {
   const { rowCount } = await client.query(
-    `SELECT FROM log_rows WHERE vehicle_id = $1 AND created_by != $2 AND data IS NOT NULL
+    `SELECT FROM participants WHERE vehicle_id = $1 AND status != 'removed'
+     UNION ALL SELECT FROM log_rows WHERE vehicle_id = $1 AND created_by != $2 AND data IS NOT NULL
      LIMIT 1`,
     [vehicleId, account.id],
   );

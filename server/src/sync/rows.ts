@@ -28,6 +28,10 @@ export async function liveRows(client: Queryable, vehicleId: string): Promise<Se
   return (await client.query<ServedRow>(`${SELECT_ROWS} AND data IS NOT NULL`, [vehicleId])).rows;
 }
 
+export async function rowsAddedBy(client: Queryable, vehicleId: string, accountId: string): Promise<ServedRow[]> {
+  return (await client.query<ServedRow>(`${SELECT_ROWS} AND created_by = $2`, [vehicleId, accountId])).rows;
+}
+
 /** Stores rows of a locked vehicle, and moves its revision up to theirs. */
 export async function storeRows(client: Queryable, vehicleId: string, rows: ServedRow[]): Promise<void> {
   if (rows.length === 0) return;

@@ -6,7 +6,9 @@ import type { Sql } from '../database';
 /** Oldest first. */
 export async function readVehicles(sql: Sql): Promise<Vehicle[]> {
   const rows = await sql.query<{ vehicle: string }>(
-    `SELECT json_set(data, '$.id', id, '$.role', coalesce(role, 'owner')) AS vehicle
+    `SELECT json_set(
+       data, '$.id', id, '$.role', coalesce(role, 'owner'), '$.participants', json(coalesce(participants, '[]'))
+     ) AS vehicle
      FROM log_rows LEFT JOIN vehicle_sync USING (vehicle_id)
      WHERE kind = 'vehicle' AND NOT deleted
      ORDER BY data ->> 'createdAt', id`,
@@ -18,7 +20,8 @@ export async function readVehicles(sql: Sql): Promise<Vehicle[]> {
 async function readLogs(sql: Sql, kind: RowKind, vehicleId: string): Promise<unknown> {
   const [row] = await sql.query<{ logs: string }>(
     `SELECT json_group_array(json_set(
-       data, '$.id', id, '$.vehicleId', vehicle_id, '$.pending', json(iif(pending, 'true', 'false'))
+       data, '$.id', id, '$.vehicleId', vehicle_id,
+       '$.createdBy', created_by, '$.pending', json(iif(pending, 'true', 'false'))
      )) AS logs
      FROM log_rows WHERE kind = ? AND vehicle_id = ? AND NOT deleted`,
     [kind, vehicleId],

@@ -26,7 +26,14 @@ export type RefusalReason =
   | 'tooManyTries'
   | 'wrongCode'
   | 'cloudBackupTooLarge'
-  | 'noCloudBackup';
+  | 'noCloudBackup'
+  | 'notVerified'
+  | 'purchaseClaimed'
+  | 'notSynced'
+  | 'tooManyPeople'
+  | 'ownAddress'
+  | 'ownerLapsed'
+  | 'invitationGone';
 
 /** Something that was not done, for a reason that the dictionary explains to the driver. */
 export class Refusal extends Error {

@@ -8,3 +8,7 @@ export function ownedVehicles(garage: Vehicle[]): Vehicle[] {
 export function ownedInOtherUnit(garage: Vehicle[], unit: DistanceUnit): Vehicle[] {
   return ownedVehicles(garage).filter((vehicle) => vehicle.distanceUnit !== unit);
 }
+
+export function isShared({ participants }: Vehicle): boolean {
+  return participants.filter(({ status }) => status === 'accepted').length > 1;
+}

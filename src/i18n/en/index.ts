@@ -8,4 +8,4 @@ export { vehicles } from './vehicles';
 export { due, ownership, records } from './records';
 export { backup, transfer } from './transfer';
 export { analytics, map } from './analytics';
-export { sync } from './sync';
+export { sharing, sync } from './sync';

@@ -28,6 +28,13 @@ export const refusals: Record<RefusalReason, string> = {
   wrongCode: 'That code is wrong or has expired.',
   cloudBackupTooLarge: 'Your backup is over the cloud’s limit of 20 MB. Save it as a file instead.',
   noCloudBackup: 'This account has no backup in the cloud yet.',
+  notVerified: 'Inviting needs Brimlog Plus, and the store has not confirmed your subscription.',
+  purchaseClaimed: 'This subscription is tied to another Brimlog account. Sign in with that one to share.',
+  notSynced: 'This vehicle has not reached the server yet. Sync, then try again.',
+  tooManyPeople: 'A vehicle can be shared with 10 people at most.',
+  ownAddress: 'That is your own address.',
+  ownerLapsed: 'The owner’s subscription has ended, so the invitation cannot be accepted now.',
+  invitationGone: 'That invitation has expired or was withdrawn.',
   storeUnavailable: 'The store cannot be reached. Check your connection and that you are signed in to the store.',
   purchaseFailed: 'The purchase did not go through. Check your payment method in the store, then try again.',
 };

@@ -29,5 +29,6 @@ export const upgrade = {
   cancelled: 'The purchase was cancelled, and you were not charged.',
   nothingToRestore: 'This store account has no active subscription.',
   paid: 'Brimlog Plus is active.',
-  buyOnPhone: 'Brimlog Plus is bought in the Brimlog app on a phone or tablet.',
+  buyOnPhone:
+    'Brimlog Plus is bought in the Brimlog app on a phone or tablet. Sign in to the same account there and here, and it works here too.',
 } as const;

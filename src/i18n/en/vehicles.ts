@@ -4,6 +4,7 @@ export const vehicles = {
   emptyDetail: 'A name is all it takes. After two full tanks you will see its true economy.',
   add: 'Add vehicle',
   importHistory: 'Import from another app',
+  signIn: 'Sync, or join a shared vehicle',
   addFillUp: 'Add fill-up to {{name}}',
   summary: '{{name}}, odometer {{odometer}}, last tank {{economy}}',
   archived: 'Archived ({{count}})',

@@ -22,9 +22,10 @@ interface FillUpRowProps {
   vehicle: Vehicle;
   entry: FuelEntry;
   economyUnit: EconomyUnit;
+  accountId: string | undefined;
 }
 
-export const FillUpRow = memo(function FillUpRow({ vehicle, entry, economyUnit }: FillUpRowProps) {
+export const FillUpRow = memo(function FillUpRow({ vehicle, entry, economyUnit, accountId }: FillUpRowProps) {
   const navigation = useNavigation();
   const { fillUp, segment } = entry;
 
@@ -37,6 +38,8 @@ export const FillUpRow = memo(function FillUpRow({ vehicle, entry, economyUnit }
       figure={segment ? formatEconomy(litersPer100Km(segment), economyUnit) : undefined}
       marks={badgesOf(entry)}
       log={fillUp}
+      vehicle={vehicle}
+      accountId={accountId}
       onPress={() => navigation.navigate('FillUpEditor', { vehicleId: vehicle.id, fillUpId: fillUp.id })}
     />
   );

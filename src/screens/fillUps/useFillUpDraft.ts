@@ -30,7 +30,7 @@ export function useFillUpDraft(vehicle: Vehicle, history: FuelHistory, original:
   });
 
   function toFillUp(data: FillUpData): FillUp {
-    return { ...data, id, vehicleId: vehicle.id };
+    return { ...original, ...data, id, vehicleId: vehicle.id };
   }
 
   /** Fills fields on the driver's behalf, as if they had been typed. */

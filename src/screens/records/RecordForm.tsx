@@ -37,7 +37,7 @@ export function RecordForm({ logbook, original, followsId }: RecordFormProps) {
   }
 
   async function save(data: RecordData) {
-    await saveRecord({ ...data, id: draft.id, vehicleId: logbook.vehicle.id });
+    await saveRecord({ ...original, ...data, id: draft.id, vehicleId: logbook.vehicle.id });
     signalSaved();
     leave();
     if (fallsDue(data)) askForReminders();

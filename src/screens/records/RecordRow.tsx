@@ -5,7 +5,13 @@ import type { Vehicle, VehicleRecord } from '@/domain/log/entities';
 import { recordName } from '@/i18n/dueText';
 import { formatDistance, formatMoney, formatShortDay, joinDetails } from '@/i18n/format';
 
-export const RecordRow = memo(function RecordRow({ vehicle, record }: { vehicle: Vehicle; record: VehicleRecord }) {
+interface RecordRowProps {
+  vehicle: Vehicle;
+  record: VehicleRecord;
+  accountId: string | undefined;
+}
+
+export const RecordRow = memo(function RecordRow({ vehicle, record, accountId }: RecordRowProps) {
   const navigation = useNavigation();
   return (
     <LogRow
@@ -18,6 +24,8 @@ export const RecordRow = memo(function RecordRow({ vehicle, record }: { vehicle:
         record.notes,
       )}
       log={record}
+      vehicle={vehicle}
+      accountId={accountId}
       onPress={() => navigation.navigate('RecordEditor', { vehicleId: vehicle.id, recordId: record.id })}
     />
   );

@@ -3,6 +3,8 @@ import { PageScroll } from '@/components/Page';
 import { useSession } from '@/hooks/useAccount';
 import { useUnsentChanges } from '@/hooks/useSync';
 import { Screen } from '@/navigation/Screen';
+import { Invitations } from '../sharing/Invitations';
+import { SharesMenu } from '../sharing/SharesMenu';
 import { AccountMenu } from './AccountMenu';
 import { SignIn } from './SignIn';
 import { StatusCard } from './StatusCard';
@@ -21,6 +23,8 @@ export function SyncScreen() {
           {unsent?.stuck.map((changes) => (
             <StuckCard key={changes.logbook.vehicle.id} {...changes} />
           ))}
+          <Invitations />
+          <SharesMenu />
           <AccountMenu />
         </PageScroll>
       ) : (

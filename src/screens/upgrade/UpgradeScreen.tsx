@@ -9,6 +9,7 @@ import { Point } from '@/components/Point';
 import { Row } from '@/components/Stack';
 import { PAID_FEATURES, type PaidFeature } from '@/domain/tier/entitlement';
 import { localDay } from '@/domain/time/calendar';
+import { useSession } from '@/hooks/useAccount';
 import { useApp } from '@/hooks/useApp';
 import { usePlan } from '@/hooks/usePlan';
 import { formatFullDay } from '@/i18n/format';
@@ -30,6 +31,8 @@ export function UpgradeScreen({ navigation, route }: ScreenProps<'Upgrade'>) {
   const { t } = useTranslation();
   const { billing } = useApp();
   const { isPaid, expiresAt } = usePlan();
+  const { isSignedIn } = useSession();
+  const signIn = { label: t('sync.signIn'), onPress: () => navigation.navigate('Sync') };
   const lead = PAID_FEATURES.find((feature) => feature === route.params?.feature) ?? 'vehicles';
 
   return (
@@ -47,7 +50,11 @@ export function UpgradeScreen({ navigation, route }: ScreenProps<'Upgrade'>) {
         {!isPaid && expiresAt !== null && (
           <Notice kind="info" message={t('upgrade.lapsed', { day: formatFullDay(localDay(expiresAt)) })} />
         )}
-        {billing ? <StoreActions billing={billing} /> : <Notice kind="info" message={t('upgrade.buyOnPhone')} />}
+        {billing ? (
+          <StoreActions billing={billing} />
+        ) : (
+          !isPaid && <Notice kind="info" message={t('upgrade.buyOnPhone')} actions={isSignedIn ? [] : [signIn]} />
+        )}
         <Card>
           <AppText preset="overline" color="muted" role="heading">
             {t('upgrade.alsoIncluded')}

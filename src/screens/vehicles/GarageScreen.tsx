@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Disclosure } from '@/components/Disclosure';
 import { EmptyState } from '@/components/EmptyState';
@@ -8,6 +9,7 @@ import { usePaidGate } from '@/hooks/useAccess';
 import { useGarage } from '@/hooks/useGarage';
 import type { ScreenProps } from '@/navigation/routes';
 import { Screen } from '@/navigation/Screen';
+import { Invitations } from '../sharing/Invitations';
 import { DueBanner } from './DueBanner';
 import { GarageCard } from './GarageCard';
 
@@ -30,31 +32,34 @@ export function GarageScreen({ navigation }: ScreenProps<'Vehicles'>) {
 
   return (
     <Screen title={t('vehicles.title')} actions={actions}>
-      {garage.length === 0 ? (
-        <EmptyState icon="car" title={t('vehicles.emptyTitle')} detail={t('vehicles.emptyDetail')} action={add}>
-          <Button
-            preset="plain"
-            label={t('vehicles.importHistory')}
-            onPress={() => navigation.navigate('ImportExport')}
-          />
-          <Button preset="plain" label={t('sync.title')} onPress={() => navigation.navigate('Sync')} />
-        </EmptyState>
-      ) : (
-        <PageScroll>
-          <DueBanner />
-          {active.map((vehicle) => (
-            <GarageCard key={vehicle.id} vehicle={vehicle} />
-          ))}
+      <PageScroll>
+        <Invitations />
+        <DueBanner />
+        {active.map((vehicle) => (
+          <GarageCard key={vehicle.id} vehicle={vehicle} />
+        ))}
+        {garage.length > 0 ? (
           <Button {...add} preset="outline" icon="plus" />
-          {archived.length > 0 && (
-            <Disclosure label={t('vehicles.archived', { count: archived.length })}>
-              {archived.map((vehicle) => (
-                <GarageCard key={vehicle.id} vehicle={vehicle} />
-              ))}
-            </Disclosure>
-          )}
-        </PageScroll>
-      )}
+        ) : (
+          <EmptyState icon="car" title={t('vehicles.emptyTitle')} detail={t('vehicles.emptyDetail')} action={add}>
+            <View>
+              <Button
+                preset="plain"
+                label={t('vehicles.importHistory')}
+                onPress={() => navigation.navigate('ImportExport')}
+              />
+              <Button preset="plain" label={t('vehicles.signIn')} onPress={() => navigation.navigate('Sync')} />
+            </View>
+          </EmptyState>
+        )}
+        {archived.length > 0 && (
+          <Disclosure label={t('vehicles.archived', { count: archived.length })}>
+            {archived.map((vehicle) => (
+              <GarageCard key={vehicle.id} vehicle={vehicle} />
+            ))}
+          </Disclosure>
+        )}
+      </PageScroll>
     </Screen>
   );
 }

@@ -14,6 +14,13 @@ export function VehicleScreen({ navigation, route }: ScreenProps<'VehicleDetail'
   return (
     <>
       <HeaderBar title={vehicle?.name ?? t('vehicles.title')}>
+        {vehicle && (
+          <IconButton
+            icon="user-friends"
+            label={t('sharing.title')}
+            onPress={() => navigation.navigate('Sharing', { vehicleId })}
+          />
+        )}
         {vehicle?.role === 'owner' && (
           <IconButton
             icon="pen"

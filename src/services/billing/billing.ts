@@ -1,4 +1,5 @@
 import type { Entitlement } from '@/domain/tier/entitlement';
+import type { Receipt } from '@contract/store';
 
 export type BuyResult = Entitlement | 'pending' | 'cancelled';
 export type SaveEntitlement = (entitlement: Entitlement) => Promise<void>;
@@ -11,6 +12,8 @@ export interface Billing {
   getStatus(): Promise<Entitlement>;
   /** The yearly price in the store's own words. */
   getPrice(): Promise<string>;
+  /** Proof of the subscription for our server, or null without one. */
+  getReceipt(): Promise<Receipt | null>;
   buy(): Promise<BuyResult>;
   restore(): Promise<Entitlement>;
   manage(): Promise<void>;

@@ -1,4 +1,5 @@
 import * as iap from 'expo-iap';
+import { Platform } from 'react-native';
 import { Refusal } from '@/domain/log/refusal';
 import { type Entitlement, isPaidNow } from '@/domain/tier/entitlement';
 import { APP_ID, PRODUCT_ID } from '@contract/store';
@@ -80,6 +81,11 @@ export function storeBilling(): Billing {
     getPrice: async () => (await fetchProduct()).displayPrice,
     restore: () => atStore(iap.restorePurchases).then(getStatus),
     manage: () => atStore(() => iap.deepLinkToSubscriptions({ skuAndroid: PRODUCT_ID, packageNameAndroid: APP_ID })),
+
+    async getReceipt() {
+      const token = (await activePurchase())?.purchaseToken;
+      return token ? { store: Platform.OS === 'ios' ? 'apple' : 'google', token } : null;
+    },
 
     listen(saveEntitlement) {
       save = saveEntitlement;

@@ -1,9 +1,11 @@
 import { requestAccountDeletion, revokeSession } from '@/api/auth';
 import { forgetAccount, readAccount, rememberAccount, writeSyncEnabled } from '@/db/account';
 import type { Sql } from '@/db/database';
+import { writeEntitlement } from '@/db/entitlements';
 import { eraseAllRows, eraseVehicle } from '@/db/logRows/erase';
 import { takeSafetyCopy } from '@/db/safetyCopy';
 import { readSyncedVehicles } from '@/db/vehicleSync';
+import { freeEntitlement } from '@/domain/tier/entitlement';
 import type { Secrets } from '@/services/secrets/secrets';
 import type { Session } from '@contract/wire';
 import type { SyncDevice } from './context';
@@ -18,6 +20,10 @@ interface AccountDevice extends SyncDevice {
 /** What to do with a log that belongs to another account than the one signing in. */
 export type Handover = 'copy' | 'remove';
 
+function dropAccountTier(sql: Sql): Promise<void> {
+  return writeEntitlement(sql, 'account', freeEntitlement());
+}
+
 /** Leaves the log belonging to no account. Vehicles that were shared with the old one go either way. */
 async function detachFromAccount(sql: Sql, handover: Handover, newId: () => string): Promise<void> {
   if (handover === 'remove') await eraseAllRows(sql);
@@ -27,6 +33,7 @@ async function detachFromAccount(sql: Sql, handover: Handover, newId: () => stri
   }
   await takeSafetyCopy(sql);
   await forgetAccount(sql);
+  await dropAccountTier(sql);
 }
 
 export async function enterSession(
@@ -55,6 +62,7 @@ export async function signOut(device: AccountDevice): Promise<void> {
   await switchSync(device, false);
   if (await device.secrets.readToken()) await revokeSession(device.http).catch(() => undefined);
   await device.secrets.clearToken();
+  await device.database.write(dropAccountTier);
 }
 
 /** Deletes the account on the server. The driver's own vehicles stay on this device. */

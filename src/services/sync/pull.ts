@@ -1,8 +1,15 @@
 import { pullRows } from '@/api/sync';
-import { writeClockOffset } from '@/db/account';
+import { writeClockOffset, writeInvitations } from '@/db/account';
 import type { Sql } from '@/db/database';
 import { takePulledRows } from '@/db/logRows/stamped';
-import { keepLastVehicleData, readSyncedVehicles, type SyncedVehicle, writeCursor, writeRole } from '@/db/vehicleSync';
+import {
+  keepLastVehicleData,
+  readSyncedVehicles,
+  type SyncedVehicle,
+  writeCursor,
+  writeParticipants,
+  writeRole,
+} from '@/db/vehicleSync';
 import { groupedBy } from '@/domain/log/groups';
 import { Refusal } from '@/domain/log/refusal';
 import { LIMITS } from '@contract/limits';
@@ -11,13 +18,17 @@ import { applyUnlessCancelled, type SyncRun } from './context';
 import { copyUnderNewIds } from './newIds';
 
 async function applyRoles(sql: Sql, run: SyncRun, listed: ListedVehicle[]): Promise<void> {
-  const known = new Map((await readSyncedVehicles(sql)).map(({ vehicleId, role }) => [vehicleId, role]));
-  for (const { id, role } of listed) {
-    if (known.get(id) === role) continue;
+  const known = new Map((await readSyncedVehicles(sql)).map((vehicle) => [vehicle.vehicleId, vehicle]));
+  for (const vehicle of listed) {
+    const { id, participants } = vehicle;
+    const role = vehicle.role === 'editor' && run.forbidden.has(id) ? 'viewer' : vehicle.role;
+    const before = known.get(id);
+    if (before?.role === role && before.participantsJson === JSON.stringify(participants)) continue;
     // Rows held as our own under an id that is someone else's, as after importing their export.
-    if (role !== 'owner' && (known.get(id) ?? 'owner') === 'owner') await copyUnderNewIds(sql, id, run.newId);
+    if (role !== 'owner' && (before?.role ?? 'owner') === 'owner') await copyUnderNewIds(sql, id, run.newId);
     // A share that has ended is of interest only to a device that still has its copy.
-    if (role !== 'removed' || known.has(id)) await writeRole(sql, id, role);
+    if (role !== 'removed' || before) await writeRole(sql, id, role);
+    await writeParticipants(sql, vehicle);
     run.changed.add(id);
   }
 }
@@ -25,6 +36,7 @@ async function applyRoles(sql: Sql, run: SyncRun, listed: ListedVehicle[]): Prom
 /** Saves a page's rows and cursors together, and gives what the device then knows. */
 async function applyPage(sql: Sql, run: SyncRun, page: PullResponse): Promise<SyncedVehicle[]> {
   await applyRoles(sql, run, page.vehicles);
+  await writeInvitations(sql, page.invitations);
   await keepLastVehicleData(sql);
   await takePulledRows(sql, page.rows);
   for (const [vehicleId, rows] of groupedBy(page.rows, (row) => row.vehicleId)) {

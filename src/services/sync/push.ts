@@ -57,11 +57,14 @@ export async function pushPending(run: SyncRun): Promise<void> {
     try {
       await send(run, vehicleId, owned, asManyAsFit(rows));
     } catch (error) {
-      if (!owned && isRefusal(error, 'viewer'))
+      if (!owned && isRefusal(error, 'viewer')) {
+        run.forbidden.add(vehicleId);
         await applyUnlessCancelled(run, (sql) => writeRole(sql, vehicleId, 'viewer'));
-      else if (owned && isRefusal(error, 'notOwner'))
+      } else if (owned && isRefusal(error, 'notOwner')) {
         await applyUnlessCancelled(run, (sql) => copyUnderNewIds(sql, vehicleId, run.newId));
-      else throw error;
+      } else {
+        throw error;
+      }
     }
   }
 }

@@ -1,7 +1,7 @@
 import { readAccount } from '@/db/account';
 import { isRefusal, Refusal } from '@/domain/log/refusal';
 import type { Secrets } from '@/services/secrets/secrets';
-import type { SyncDevice, SyncRun } from './context';
+import { newRun, type SyncDevice, type SyncRun } from './context';
 import { syncOnce } from './syncOnce';
 
 const AFTER_EDIT_MS = 1500;
@@ -22,6 +22,7 @@ export type SyncScheduler = ReturnType<typeof createSyncScheduler>;
 /** Runs one sync at a time, and after a failure tries again with a growing pause. */
 export function createSyncScheduler(device: SyncDevice, secrets: Secrets, { onStatus, onFinished }: SyncListeners) {
   let running: AbortController | null = null;
+  let finished = Promise.resolve();
   let isWantedAgain = false;
   let isOn = false;
   let failures = 0;
@@ -46,13 +47,10 @@ export function createSyncScheduler(device: SyncDevice, secrets: Secrets, { onSt
     }
   }
 
-  async function now(): Promise<void> {
-    isWantedAgain = running !== null;
-    if (running) return;
-
+  async function start(): Promise<void> {
     clearTimeout(timer);
     running = new AbortController();
-    const run = { ...device, signal: running.signal, changed: new Set<string>() };
+    const run = newRun(device, running.signal);
     const status = await attempt(run);
     await onFinished(run.changed);
     if (run.signal.aborted) return;
@@ -64,6 +62,13 @@ export function createSyncScheduler(device: SyncDevice, secrets: Secrets, { onSt
     if (status.state === 'error' && !isRefusal(status.error, 'signedOut', 'outdatedApp')) {
       startIn(Math.min(LONGEST_BACKOFF_MS, FIRST_BACKOFF_MS * 2 ** (failures - 1)) * (1 - Math.random() / 4));
     }
+  }
+
+  /** Resolves once a sync that began after this call has ended. */
+  function now(): Promise<void> {
+    isWantedAgain = running !== null;
+    if (!running) finished = start();
+    return finished;
   }
 
   return {

@@ -42,6 +42,7 @@ it.each<[string, Switches, RefusalReason]>([
 });
 
 it('reports a partial pull and deletes nothing', async () => {
+  await phone.sync();
   server.setSwitches({ partial: true });
 
   await scheduler.now();

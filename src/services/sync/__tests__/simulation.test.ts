@@ -6,6 +6,7 @@ import type { StampedRow } from '@contract/rows';
 import type { ServedRow } from '@contract/wire';
 import { simulate } from '@test/simulation/simulate';
 import { createWorld, type World } from '@test/simulation/world';
+import { roleOn } from '../../../../dev/fakeServer/state';
 
 const SEEDS = Array.from({ length: Number(process.env.SEEDS ?? 15) }, (_, index) => index + 1);
 
@@ -26,14 +27,19 @@ describe.each(SEEDS)('seed %d', (seed) => {
   });
 
   it('leaves every device with what the server has', async () => {
-    for (const { database } of world.devices) {
+    for (const { database, account } of world.devices) {
       const stuck = new Set((await database.read(readStuckRows)).map(rowKey));
-      const isSettled = (row: StampedRow) => !stuck.has(rowKey(row));
+      const mayRead = (id: string) => (roleOn(world.server.state.vehicles.get(id), account) ?? 'removed') !== 'removed';
+      const isSettled = (row: StampedRow) => mayRead(row.vehicleId) && !stuck.has(rowKey(row));
 
       expect(versions((await database.read(readAllRows)).filter(isSettled))).toEqual(
         versions(onServer.filter(isSettled)),
       );
     }
+  });
+
+  it('sends no row to someone without a role', () => {
+    expect(world.leaks).toEqual([]);
   });
 
   it('loses no write, except to one stamped at least as late', async () => {
