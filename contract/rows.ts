@@ -30,6 +30,9 @@ const shortText = z.string().max(LIMITS.shortText);
 const longText = z.string().max(LIMITS.notes);
 const day = z.iso.date();
 
+/** The vehicle's currency when a log was saved. It says what a minor unit is, even if the vehicle's has changed since. */
+const loggedCurrency = currencySchema;
+
 export const vehicleSchema = z.object({
   name: z.string().min(1).max(LIMITS.vehicleName),
   make: shortText.nullable(),
@@ -57,6 +60,7 @@ export const fillUpSchema = z.object({
   liters,
   /** The unit that the quantity was typed in, and that `pricePerUnit` is for. */
   quantityUnit: z.enum(VOLUME_UNITS),
+  currency: loggedCurrency,
   totalCost: minorUnits,
   /** In major units, since pumps price fuel in fractions of a cent. */
   pricePerUnit: z.number().min(0),
@@ -75,6 +79,7 @@ export const recordSchema = z.object({
   type: z.enum(RECORD_TYPES),
   at: day,
   odometerKm: kilometers.nullable(),
+  currency: loggedCurrency,
   cost: minorUnits,
   vendor: shortText.nullable(),
   notes: longText.nullable(),

@@ -43,7 +43,7 @@ const vehicle = fc.constantFrom(...DISTANCE_UNITS).chain((distanceUnit) =>
     .map((fields) => aVehicle({ ...fields, distanceUnit })),
 );
 
-function fillUpOf({ id: vehicleId, distanceUnit }: Vehicle) {
+function fillUpOf({ id: vehicleId, distanceUnit, currency }: Vehicle) {
   return fc
     .record({
       id,
@@ -68,13 +68,14 @@ function fillUpOf({ id: vehicleId, distanceUnit }: Vehicle) {
         ...fields,
         ...place,
         vehicleId,
+        currency,
         at: date + time,
         liters: toMetric(thousandths / 1000, fields.quantityUnit),
       }),
     );
 }
 
-function recordOf({ id: vehicleId, distanceUnit }: Vehicle) {
+function recordOf({ id: vehicleId, distanceUnit, currency }: Vehicle) {
   return fc
     .record({
       id,
@@ -90,7 +91,7 @@ function recordOf({ id: vehicleId, distanceUnit }: Vehicle) {
       nextDueOdometerKm: reading(distanceUnit),
       nextDueDate: fc.option(day),
     })
-    .map((fields) => aRecord({ ...fields, vehicleId }));
+    .map((fields) => aRecord({ ...fields, vehicleId, currency }));
 }
 
 const logbook = vehicle.chain((owned) =>

@@ -34,6 +34,7 @@ export function aFillUp(fields: Partial<FillUp> = {}): FillUp {
     odometerKm: 1000,
     liters: 40,
     quantityUnit: 'L',
+    currency: 'USD',
     totalCost: 6000,
     pricePerUnit: 1.5,
     grade: 'regular',
@@ -71,7 +72,7 @@ export function weekly(...fillUps: Partial<FillUp>[]): FillUp[] {
 }
 
 export function aRecord(fields: Partial<VehicleRecord> = {}): VehicleRecord {
-  return { ...blankRecord('2024-05-01'), id: randomUUID(), vehicleId: VEHICLE_ID, cost: 8000, ...fields };
+  return { ...blankRecord('2024-05-01', 'USD'), id: randomUUID(), vehicleId: VEHICLE_ID, cost: 8000, ...fields };
 }
 
 export function daysFromNow(days: number): string {

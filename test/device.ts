@@ -6,14 +6,16 @@ import { createHttp } from '@/api/client';
 import { acceptShare, sendInvite } from '@/api/shares';
 import { rememberAccount } from '@/db/account';
 import { countUnsent } from '@/db/logRows/outbox';
+import { type Archive, readArchive } from '@/domain/backup/archive';
 import type { FillUp } from '@/domain/log/entities';
+import { createBackup, restoreBackup } from '@/services/backup/backup';
 import { saveLog } from '@/services/log/editLogs';
 import { newRun } from '@/services/sync/context';
 import { syncOnce } from '@/services/sync/syncOnce';
 import type { Invite } from '@contract/wire';
 import { FAKE_CODE } from '../dev/fakeServer/accountRoutes';
 import type { FakeServer } from '../dev/fakeServer/fakeServer';
-import { aFillUp, VEHICLE_ID } from './builders';
+import { aFillUp, METRIC, VEHICLE_ID } from './builders';
 import { fakeReceipt } from './fakeBilling';
 import { fakeSecrets } from './fakeSecrets';
 import { emptyDatabase } from './sqlite';
@@ -43,6 +45,8 @@ export async function aDevice(
     stored: storedIn(database),
     unsent: () => database.read(countUnsent),
     save: (fillUp: FillUp) => database.write((sql) => saveLog(sql, 'fillUp', fillUp)),
+    backUp: () => database.read((sql) => createBackup(sql, METRIC)).then(readArchive),
+    restore: (archive: Archive) => database.write((sql) => restoreBackup(sql, archive, METRIC)),
     sync: () => syncOnce(newRun({ database, http, newId }, new AbortController().signal)),
   };
 }

@@ -56,6 +56,7 @@ export function drive(habits: Habits): FillUpData[] {
       odometerKm: toMetric(miles, 'mi'),
       liters: toMetric(gallons, 'gal'),
       quantityUnit: 'gal',
+      currency: 'USD',
       totalCost: totalFor(gallons, pricePerUnit, 'USD'),
       pricePerUnit,
       grade: habits.grade,

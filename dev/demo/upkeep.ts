@@ -41,7 +41,7 @@ export function upkeep(fillUps: FillUpData[], count: number): RecordData[] {
     if (!visit?.odometerKm) continue;
     const at = dayOf(visit.at);
     records.push({
-      ...blankRecord(at),
+      ...blankRecord(at, visit.currency),
       odometerKm: visit.odometerKm,
       ...JOBS[index % JOBS.length]?.(at, visit.odometerKm),
     });

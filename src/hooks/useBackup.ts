@@ -1,6 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { downloadBackup, uploadBackup } from '@/api/backups';
-import type { Sql } from '@/db/database';
 import { hasSafetyCopy } from '@/db/safetyCopy';
 import { type Archive, readArchive } from '@/domain/backup/archive';
 import { decode } from '@/domain/csv/lines';
@@ -12,7 +11,7 @@ import { fileName } from '@/services/files/files';
 import { useFlags } from '@/store/flags';
 import { LIMITS } from '@contract/limits';
 import { useApp } from './useApp';
-import { useLogWrite } from './useGarage';
+import { useReplacingWrite } from './useGarage';
 import { useProgress } from './useProgress';
 import { useSettings } from './useSettings';
 
@@ -45,15 +44,6 @@ export function usePickBackup() {
       if (file.size > LIMITS.backupBytes) throw new Refusal('backupTooLarge');
       return readArchive(decode(await file.read()));
     },
-  });
-}
-
-/** A sync that is under way answers for the log as it was before, so it is dropped. */
-function useReplacingWrite<Input = void>(write: (sql: Sql, input: Input) => Promise<void>) {
-  const { sync } = useApp();
-  return useLogWrite((sql, input: Input) => {
-    sync.cancel();
-    return write(sql, input);
   });
 }
 

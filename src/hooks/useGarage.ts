@@ -30,6 +30,15 @@ export function useLogWrite<Input, Result>(write: (sql: Sql, input: Input) => Pr
   }).mutateAsync;
 }
 
+/** A write that replaces or erases rows. A sync under way answers for the log as it was before, so it is dropped. */
+export function useReplacingWrite<Input = void>(write: (sql: Sql, input: Input) => Promise<void>) {
+  const { sync } = useApp();
+  return useLogWrite((sql, input: Input) => {
+    sync.cancel();
+    return write(sql, input);
+  });
+}
+
 /** Changes the vehicle with this id, or adds a new one when there is no id. */
 export function useSaveVehicle(id: string | undefined) {
   const [freshId] = useState(useApp().newId);

@@ -5,7 +5,7 @@ import type { Vehicle } from '@/domain/log/entities';
 import { refreshAccountTier } from '@/services/billing/accountTier';
 import type { Invite } from '@contract/wire';
 import { type RunningApp, useApp } from './useApp';
-import { useLogWrite } from './useGarage';
+import { useReplacingWrite } from './useGarage';
 
 /** A change to a share is made on the server. The sync after it brings the result to this device. */
 function useShareChange<Input>(change: (app: RunningApp, input: Input) => Promise<unknown>) {
@@ -34,11 +34,8 @@ export function useAnswerInvitation(vehicleId: string) {
 
 /** Leaves a share, unless it has ended already, and removes this device's copy. */
 export function useLeaveShare() {
-  const { http, sync } = useApp();
-  const erase = useLogWrite((sql, vehicleId: string) => {
-    sync.cancel();
-    return eraseVehicle(sql, vehicleId);
-  });
+  const { http } = useApp();
+  const erase = useReplacingWrite(eraseVehicle);
 
   return async ({ id, role }: Vehicle) => {
     if (role !== 'removed') await leaveShare(http, id);

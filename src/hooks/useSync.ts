@@ -5,7 +5,7 @@ import { readStuckChanges } from '@/services/sync/stuckChanges';
 import { useSyncStatus } from '@/store/syncStatus';
 import { useApp } from './useApp';
 import { useForeground } from './useForeground';
-import { useLogWrite } from './useGarage';
+import { useReplacingWrite } from './useGarage';
 
 /** Syncs at launch, on returning to the app, and when the network comes back. */
 export function useSyncTriggers(): void {
@@ -33,5 +33,5 @@ export function useUnsentChanges() {
 }
 
 export function useDiscardStuckChanges() {
-  return useLogWrite(discardStuckRows);
+  return useReplacingWrite(discardStuckRows);
 }

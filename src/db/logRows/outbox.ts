@@ -4,7 +4,7 @@ import type { Role } from '@contract/roles';
 import type { StampedRow } from '@contract/rows';
 import type { RefusedReason } from '@contract/wire';
 import type { Sql } from '../database';
-import { writeCursor } from '../vehicleSync';
+import { type SyncedVehicle, writeCursor } from '../vehicleSync';
 import { readStampedRows } from './stamped';
 
 const PENDING = 'FROM log_rows LEFT JOIN vehicle_sync USING (vehicle_id) WHERE pending';
@@ -68,5 +68,11 @@ export async function discardStuckRows(sql: Sql, vehicleId: string): Promise<voi
     `DELETE FROM log_rows WHERE vehicle_id = ?1 AND id IN (SELECT id ${PENDING} AND vehicle_id = ?1 AND NOT ${IS_SENDABLE})`,
     [vehicleId],
   );
+  await writeCursor(sql, { vehicleId, revision: 0 });
+}
+
+/** For a server that has lost rows, as after being restored from its own backup. Whatever it still has, it ignores. */
+export async function syncVehicleAfresh(sql: Sql, { vehicleId, role }: SyncedVehicle): Promise<void> {
+  if (role !== 'viewer') await sql.query('UPDATE log_rows SET pending = 1 WHERE vehicle_id = ?', [vehicleId]);
   await writeCursor(sql, { vehicleId, revision: 0 });
 }

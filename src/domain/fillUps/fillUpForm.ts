@@ -64,6 +64,7 @@ export function fillUpFormSchema(vehicle: Vehicle, original: FillUp | undefined)
         at: timestampFor(clockTime, original),
         odometerKm: odometer,
         liters: typedToMetric(purchase.quantity, fields.quantityUnit, original?.liters ?? null),
+        currency: vehicle.currency,
         totalCost: purchase.totalCost,
         pricePerUnit: purchase.pricePerUnit,
       };

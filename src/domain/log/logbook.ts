@@ -1,4 +1,5 @@
 import { fillUpsExcept, type FuelHistory, fuelHistory, historyWith } from '@/domain/economy/fuelHistory';
+import { relabel } from '@/domain/money/money';
 import { sumOf } from '@/domain/numbers/arithmetic';
 import { compareText } from '@/domain/text/compare';
 import type { RecordData } from '@contract/rows';
@@ -22,8 +23,18 @@ function inRecordOrder(a: VehicleRecord, b: VehicleRecord): number {
   );
 }
 
+/** Logs saved before the vehicle's currency changed are relabelled here, so no stored row ever has to be rewritten. */
 export function logbookOf(vehicle: Vehicle, fillUps: FillUp[], records: VehicleRecord[]): Logbook {
-  return { vehicle, history: fuelHistory(fillUps), records: [...records].sort(inRecordOrder) };
+  const { currency } = vehicle;
+  const relabelFillUp = (log: FillUp) =>
+    log.currency === currency ? log : { ...log, currency, totalCost: relabel(log.totalCost, log.currency, currency) };
+  const relabelRecord = (log: VehicleRecord) =>
+    log.currency === currency ? log : { ...log, currency, cost: relabel(log.cost, log.currency, currency) };
+  return {
+    vehicle,
+    history: fuelHistory(fillUps.map(relabelFillUp)),
+    records: records.map(relabelRecord).sort(inRecordOrder),
+  };
 }
 
 export function withFillUp(logbook: Logbook, fillUp: FillUp): Logbook {

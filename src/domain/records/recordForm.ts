@@ -16,11 +16,12 @@ export function expires(type: RecordType): boolean {
   return type === 'registration' || type === 'insurance';
 }
 
-export function blankRecord(at: string): RecordData {
+export function blankRecord(at: string, currency: string): RecordData {
   return {
     type: 'service',
     at,
     odometerKm: null,
+    currency,
     cost: 0,
     vendor: null,
     notes: null,
@@ -72,6 +73,6 @@ export function recordFormSchema({ distanceUnit, currency }: Vehicle, original: 
     })
     .transform(({ odometer, nextDueOdometer, ...fields }): RecordData => {
       const expiresOn = expires(fields.type) ? fields.expiresOn : null;
-      return { ...fields, expiresOn, odometerKm: odometer, nextDueOdometerKm: nextDueOdometer };
+      return { ...fields, currency, expiresOn, odometerKm: odometer, nextDueOdometerKm: nextDueOdometer };
     });
 }

@@ -28,7 +28,8 @@ export const sync = {
   unsentLost_other: '{{count, number}} unsent changes will be lost.',
   stuck: {
     viewer: 'You may only view this vehicle now, so these cannot be sent.',
-    removed: 'This vehicle is no longer shared with you, so these cannot be sent.',
+    removed:
+      'This vehicle is no longer shared with you, so these cannot be sent. Discarding takes them out of your copy.',
     vehicleDeleted: 'This vehicle was deleted before these were sent.',
     refused: 'The server did not accept these. Editing one sends it again.',
   },

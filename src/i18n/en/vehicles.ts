@@ -26,7 +26,7 @@ export const vehicles = {
   startOdometerHint: 'Leave it empty if you don’t know.',
   distanceUnit: 'The odometer reads in',
   relabelHint: 'Amounts keep their figures and are only relabelled: 60 {{from}} becomes 60 {{to}}.',
-  relabelRoundedHint: 'Amounts are relabelled, not converted, and rounded to the decimals that {{to}} has.',
+  relabelRoundedHint: 'Amounts are relabelled, not converted, and shown with the decimals that {{to}} has.',
   moreFields: 'Plate, VIN, purchase and sale',
   plate: 'Plate',
   vin: 'VIN',

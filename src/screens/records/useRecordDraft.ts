@@ -11,7 +11,7 @@ import { useApp } from '@/hooks/useApp';
 import type { RecordData } from '@contract/rows';
 
 function startingRecord(logbook: Logbook, followed: VehicleRecord | undefined): RecordData {
-  const blank = blankRecord(today());
+  const blank = blankRecord(today(), logbook.vehicle.currency);
   if (!followed) return blank;
 
   const { type, category, vendor, parts } = followed;

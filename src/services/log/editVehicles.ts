@@ -1,35 +1,19 @@
 import type { Sql } from '@/db/database';
 import { deleteVehicleRows, type Edit, writeEdits } from '@/db/logRows/edit';
-import { readFillUps, readRecords, readVehicles } from '@/db/logRows/read';
+import { readVehicles } from '@/db/logRows/read';
 import type { Vehicle } from '@/domain/log/entities';
 import { Refusal } from '@/domain/log/refusal';
-import { moneyDecimals, relabel } from '@/domain/money/money';
 import { hasRoomForVehicle } from '@/domain/tier/access';
 import { ownedInOtherUnit } from '@/domain/vehicles/garage';
 import type { DistanceUnit, VehicleData } from '@contract/rows';
-import { logEdit } from './editLogs';
 import { readStanding, requireRight } from './standing';
 
 export function vehicleEdit(id: string, data: VehicleData | null): Edit {
   return { kind: 'vehicle', id, vehicleId: id, data };
 }
 
-/** Amounts are stored in minor units, so a currency with other decimals needs them rewritten to read the same. */
-async function relabelLogs(sql: Sql, vehicle: Vehicle, currency: string): Promise<void> {
-  if (moneyDecimals(vehicle.currency) === moneyDecimals(currency)) return;
-
-  const relabelled = (amount: number) => relabel(amount, vehicle.currency, currency);
-  const fillUps = await readFillUps(sql, vehicle.id);
-  const records = await readRecords(sql, vehicle.id);
-  await writeEdits(sql, [
-    ...fillUps.map((fillUp) => logEdit('fillUp', { ...fillUp, totalCost: relabelled(fillUp.totalCost) })),
-    ...records.map((record) => logEdit('record', { ...record, cost: relabelled(record.cost) })),
-  ]);
-}
-
 export async function changeVehicle(sql: Sql, id: string, data: VehicleData): Promise<void> {
   const stored = requireRight(await readStanding(sql), id, 'canEditVehicle');
-  await relabelLogs(sql, stored, data.currency);
   await writeEdits(sql, [vehicleEdit(id, { ...data, status: stored.status })]);
 }
 

@@ -1,6 +1,7 @@
 import { pullRows } from '@/api/sync';
 import { writeClockOffset, writeInvitations } from '@/db/account';
 import type { Sql } from '@/db/database';
+import { syncVehicleAfresh } from '@/db/logRows/outbox';
 import { takePulledRows } from '@/db/logRows/stamped';
 import {
   keepLastVehicleData,
@@ -42,6 +43,14 @@ async function applyPage(sql: Sql, run: SyncRun, page: PullResponse): Promise<Sy
   for (const [vehicleId, rows] of groupedBy(page.rows, (row) => row.vehicleId)) {
     await writeCursor(sql, { vehicleId, revision: Math.max(...rows.map(({ revision }) => revision)) });
     run.changed.add(vehicleId);
+  }
+
+  for (const vehicle of await readSyncedVehicles(sql)) {
+    const listed = page.vehicles.find(({ id }) => id === vehicle.vehicleId);
+    const hasGoneBack = listed
+      ? listed.role !== 'removed' && listed.revision < vehicle.revision
+      : vehicle.role === 'owner';
+    if (hasGoneBack) await syncVehicleAfresh(sql, vehicle);
   }
   return readSyncedVehicles(sql);
 }

@@ -1,7 +1,6 @@
-import { readArchive } from '@/domain/backup/archive';
-import { createBackup, restoreBackup } from '@/services/backup/backup';
+import { undoRestore } from '@/services/backup/backup';
 import { deleteVehicle } from '@/services/log/editVehicles';
-import { aFillUp, METRIC, VEHICLE_ID } from '@test/builders';
+import { aFillUp, VEHICLE_ID } from '@test/builders';
 import { aDevice, type Device } from '@test/device';
 import { storeLog } from '@test/storedLog';
 import { type FakeServer, fakeServer } from '../../../../dev/fakeServer/fakeServer';
@@ -66,12 +65,12 @@ it('stores a row once when the answer to its push was lost', async () => {
 });
 
 it('keeps a fill-up gone on both devices after restoring a backup from before it', async () => {
-  const archive = readArchive(await phone.database.read((sql) => createBackup(sql, METRIC)));
+  const archive = await phone.backUp();
   await phone.save(aFillUp());
   await phone.sync();
   await tablet.sync();
 
-  await phone.database.write((sql) => restoreBackup(sql, archive, METRIC));
+  await phone.restore(archive);
   for (const device of [phone, tablet, phone]) await device.sync();
 
   expect([await phone.stored.fillUps(), await tablet.stored.fillUps()]).toMatchObject([[fillUp], [fillUp]]);
@@ -98,4 +97,21 @@ it('gives new ids to a vehicle whose id belongs to another account', async () =>
   const [copy] = await buyer.stored.logbooks();
   expect(copy?.vehicle.id).not.toBe(VEHICLE_ID);
   expect(copy?.history.entries).toMatchObject([{ fillUp: { notes: 'original', pending: false } }]);
+});
+
+it('sends everything again to a server that has gone back in time', async () => {
+  Object.assign(server.state.vehicles.get(VEHICLE_ID) ?? {}, { revision: 0, rows: new Map() });
+
+  await phone.sync();
+
+  expect(server.state.vehicles.get(VEHICLE_ID)?.rows.size).toBe(2);
+});
+
+it('undoes the restore of another account’s backup', async () => {
+  const other = await aDevice(server, { email: 'other@example.com' });
+  await other.restore(await phone.backUp());
+
+  await other.database.write(undoRestore);
+
+  expect(await other.stored.vehicles()).toEqual([]);
 });

@@ -1,8 +1,6 @@
 import { removeParticipant } from '@/api/shares';
-import { readArchive } from '@/domain/backup/archive';
-import { createBackup, restoreBackup } from '@/services/backup/backup';
-import { deleteVehicle } from '@/services/log/editVehicles';
-import { aFillUp, METRIC, VEHICLE_ID } from '@test/builders';
+import { changeVehicle, deleteVehicle } from '@/services/log/editVehicles';
+import { aFillUp, aVehicle, VEHICLE_ID } from '@test/builders';
 import { aFamily, type Device } from '@test/device';
 import { type FakeServer, fakeServer } from '../../../../dev/fakeServer/fakeServer';
 import { readStuckChanges } from '../stuckChanges';
@@ -51,17 +49,50 @@ it('leaves a removed member the old copy', async () => {
 });
 
 it('leaves a member’s entry alone when the owner restores a backup from before it', async () => {
-  const archive = readArchive(await owner.database.read((sql) => createBackup(sql, METRIC)));
+  const archive = await owner.backUp();
   await member.save(entry);
   await member.sync();
   await owner.sync();
 
-  await owner.database.write((sql) => restoreBackup(sql, archive, METRIC));
+  await owner.restore(archive);
   await owner.sync();
 
   expect(await owner.stored.fillUps()).toContainEqual(expect.objectContaining(entry));
 });
 
 it('leaves a shared-in vehicle out of a member’s backup', async () => {
-  expect(readArchive(await member.database.read((sql) => createBackup(sql, METRIC))).rows).toEqual([]);
+  expect((await member.backUp()).rows).toEqual([]);
+});
+
+it('brings a member’s entries back when the owner restores a deleted vehicle', async () => {
+  await member.save(entry);
+  await member.sync();
+  await owner.sync();
+  const archive = await owner.backUp();
+  await deleteTheVehicle();
+
+  await owner.restore(archive);
+  await owner.sync();
+  await member.sync();
+
+  expect(await member.stored.fillUps()).toHaveLength(2);
+});
+
+it('leaves a shared vehicle whole when the owner restores a backup that lacks it', async () => {
+  await owner.restore({ ...(await owner.backUp()), rows: [] });
+
+  await owner.sync();
+
+  expect(await owner.stored.fillUps()).toHaveLength(1);
+});
+
+it('keeps the figure of a member’s entry that crosses with a change of currency', async () => {
+  await member.save(entry);
+  await owner.database.write((sql) => changeVehicle(sql, VEHICLE_ID, aVehicle({ currency: 'JPY' })));
+
+  await member.sync();
+  await owner.sync();
+
+  const [logbook] = await owner.stored.logbooks();
+  expect(logbook?.history.entries.map(({ fillUp }) => fillUp.totalCost)).toEqual([60, 60]);
 });
