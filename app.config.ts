@@ -8,6 +8,10 @@ const { version, googleMapsKeys } = CONFIG;
 
 const NAVY = '#0D1527';
 
+const CAMERA_REASON = 'Brimlog reads a receipt or a pump from a photo, which never leaves your phone.';
+const PHOTOS_REASON = 'Brimlog reads the receipt in a photo that you choose, which never leaves your phone.';
+const LOCATION_REASON = 'Brimlog lists the fuel stations near you. The search happens on your phone.';
+
 const config: ExpoConfig = {
   name: 'Brimlog',
   slug: 'brimlog',
@@ -34,6 +38,28 @@ const config: ExpoConfig = {
   plugins: [
     'expo-iap',
     'expo-sqlite',
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_REASON,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      { photosPermission: PHOTOS_REASON, cameraPermission: CAMERA_REASON, microphonePermission: false },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_REASON,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     // Its own backup rules would leave the database out of the phone's backup.
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['react-native-maps', { iosGoogleMapsApiKey: googleMapsKeys.ios, androidGoogleMapsApiKey: googleMapsKeys.android }],

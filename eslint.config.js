@@ -16,7 +16,7 @@ function forbidImports(files, ...patterns) {
 }
 
 module.exports = defineConfig(
-  globalIgnores(['**/dist', '**/.expo', 'test-results']),
+  globalIgnores(['**/dist', '**/.expo', '**/public', 'test-results']),
   expo,
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {

@@ -2,7 +2,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// On desktop, expo-sqlite is a WebAssembly build of SQLite.
-config.resolver.assetExts.push('wasm');
+// SQLite as WebAssembly for desktop, and the station dataset, which as an asset costs nothing at launch.
+config.resolver.assetExts.push('wasm', 'stations');
 
 module.exports = config;

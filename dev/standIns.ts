@@ -3,6 +3,7 @@ import type { Services } from '@/services/services';
 import { fakeBilling, type Plan } from '@test/fakeBilling';
 import { KeylessMap } from '@test/KeylessMap';
 import { demoGarage } from './demo/demoGarage';
+import { withMadeUpStations } from './demo/madeUpStations';
 import { seedEmptyLog } from './demo/seed';
 
 const IS_DEMO = Boolean(process.env.EXPO_PUBLIC_DEMO);
@@ -30,6 +31,7 @@ export function withStandIns(real: Services, serverHost: string): Services {
     // With no port, this is the preview build, which is served from the same origin as its server.
     server: real.server ?? { baseURL: port ? `http://${serverHost}:${port}/api` : '/api' },
     billing: lastingFakeBilling(real),
+    stationFinder: withMadeUpStations(real.stationFinder),
     ClusterMap: real.ClusterMap ?? KeylessMap,
     async openDatabase(onBlocked) {
       const database = await real.openDatabase(onBlocked);

@@ -11,6 +11,7 @@ import { commitImport, previewImport, readCsvFiles } from '@/services/log/import
 import { METRIC } from '@test/builders';
 import { aPickedFile } from '@test/fakeFiles';
 import { emptyDatabase } from '@test/sqlite';
+import { typedPath } from './commandLine';
 
 const { values: flags, positionals } = parseArgs({
   allowPositionals: true,
@@ -29,9 +30,7 @@ async function tryImport() {
     currency: flags.currency,
   });
   const files = await readCsvFiles(
-    positionals.map((file) =>
-      aPickedFile(path.basename(file), readFileSync(path.resolve(String(process.env.INIT_CWD ?? '.'), file))),
-    ),
+    positionals.map((file) => aPickedFile(path.basename(file), readFileSync(typedPath(file)))),
   );
   const database = await emptyDatabase();
   const plan = await previewImport(

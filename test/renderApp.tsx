@@ -11,6 +11,7 @@ import { letTimePass } from './driver';
 import { fakeBilling } from './fakeBilling';
 import { fakeFiles } from './fakeFiles';
 import { fakeNetwork } from './fakeNetwork';
+import { fakeLocator, fakePhotos, fakeStationFinder, fakeTextReader } from './fakePump';
 import { fakeReminders } from './fakeReminders';
 import { fakeSecrets } from './fakeSecrets';
 import { KeylessMap } from './KeylessMap';
@@ -45,6 +46,10 @@ export async function renderApp({ isFreshInstall = false, server = fakeServer(),
     billing,
     reminders,
     files,
+    locator: fakeLocator(),
+    stationFinder: fakeStationFinder(),
+    photos: fakePhotos(),
+    textReader: fakeTextReader,
     network: fakeNetwork(),
     secrets: device?.secrets ?? fakeSecrets(),
     server: { adapter: server.adapter },

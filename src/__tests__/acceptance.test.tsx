@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { aFillUp, anotherVehicle, aRecord, aVehicle, full, weekly } from '@test/builders';
 import { aFamily } from '@test/device';
 import { enter, letTimePass, logFillUp, openVehicle, tap, tapInTurn } from '@test/driver';
+import { fakeLocator } from '@test/fakePump';
 import { renderApp } from '@test/renderApp';
 import { fakeServer } from '../../dev/fakeServer/fakeServer';
 
@@ -64,6 +65,28 @@ test('6. Odometer check: a lower reading is saved only once confirmed', async ()
 
   await tap('Save anyway');
   expect(await stored.fillUps()).toHaveLength(2);
+});
+
+test('7. Scan review: nothing is stored until Save is pressed', async () => {
+  const { stored } = await renderApp({ plan: 'paid' });
+
+  await tapInTurn('Add fill-up to Civic', 'Scan', 'Choose a photo');
+  expect(screen.getByLabelText('Total')).toHaveDisplayValue('60.00');
+
+  await tap('Use values');
+  expect(await stored.fillUps()).toEqual([]);
+
+  await tap('Save fill-up');
+  expect(await stored.fillUps()).toMatchObject([{ liters: 40, totalCost: 6000, grade: 'diesel', source: 'scan' }]);
+});
+
+test('8. Location denied: there is no station list, only a field to type in', async () => {
+  await renderApp({ services: { locator: fakeLocator('denied') } });
+
+  await tap('Add fill-up to Civic');
+
+  expect(screen.queryByLabelText(/nearby stations/i)).not.toBeOnTheScreen();
+  expect(screen.getByLabelText('Type station')).toBeOnTheScreen();
 });
 
 test('9. CSV round trip: export, delete all data and import give the same log', async () => {

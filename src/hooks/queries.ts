@@ -4,6 +4,8 @@ import type { Database } from '@/db/database';
 import { readEntitlement } from '@/db/entitlements';
 import { readLogbook, readVehicles } from '@/db/logRows/read';
 import { readSettings } from '@/db/settings';
+import type { Vehicle } from '@/domain/log/entities';
+import type { Logbook } from '@/domain/log/logbook';
 import { defaultSettings } from '@/domain/settings/settings';
 import { isPaidNow } from '@/domain/tier/entitlement';
 import { DEVICE_REGION } from '@/i18n/region';
@@ -48,6 +50,15 @@ export function logbookQuery(database: Database, vehicleId: string) {
     queryKey: ['log', 'logbook', vehicleId],
     queryFn: () => database.read((sql) => readLogbook(sql, vehicleId)),
   });
+}
+
+export async function fetchLogbooks(
+  queryClient: QueryClient,
+  database: Database,
+  vehicles: Vehicle[],
+): Promise<Logbook[]> {
+  const logbooks = await Promise.all(vehicles.map(({ id }) => queryClient.fetchQuery(logbookQuery(database, id))));
+  return logbooks.filter((logbook) => logbook !== null);
 }
 
 /** The whole log, sparing the logbooks that are known not to have changed, since those are the slow ones to read. */

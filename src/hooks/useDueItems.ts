@@ -1,12 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { Linking } from 'react-native';
 import { type DueAlert, upcomingAlerts } from '@/domain/due/alerts';
 import { type DueItem, dueItems } from '@/domain/due/dueItems';
 import { today } from '@/domain/time/calendar';
 import { t } from '@/i18n';
 import { recordName } from '@/i18n/dueText';
 import type { Reminder } from '@/services/reminders/reminders';
+import { systemSettingsActions } from '@/services/systemSettings';
 import { showToast } from '@/store/toast';
 import { useApp } from './useApp';
 import { useForeground } from './useForeground';
@@ -58,7 +58,7 @@ export function useAskForReminders() {
   return useMutation({
     async mutationFn() {
       if (!reminders || (await reminders.requestPermission())) return;
-      showToast(t('due.notificationsOff'), { label: t('common.openSettings'), onPress: () => Linking.openSettings() });
+      showToast(t('due.notificationsOff'), ...systemSettingsActions());
     },
     onSuccess: () => queryClient.refetchQueries(PERMISSION),
   }).mutate;

@@ -5,7 +5,7 @@ import type { Logbook } from '@/domain/log/logbook';
 import { today } from '@/domain/time/calendar';
 import { t } from '@/i18n';
 import { fileName } from '@/services/files/files';
-import { logbookQuery } from './queries';
+import { fetchLogbooks } from './queries';
 import { useApp } from './useApp';
 
 export function useShareCsv() {
@@ -24,11 +24,5 @@ export function useExport(vehicles: Vehicle[]) {
   const { database } = useApp();
   const queryClient = useQueryClient();
   const shareCsv = useShareCsv();
-  return async (kind: ExportKind) => {
-    const logbooks = await Promise.all(vehicles.map(({ id }) => queryClient.fetchQuery(logbookQuery(database, id))));
-    await shareCsv(
-      kind,
-      logbooks.filter((logbook) => logbook !== null),
-    );
-  };
+  return async (kind: ExportKind) => shareCsv(kind, await fetchLogbooks(queryClient, database, vehicles));
 }

@@ -9,6 +9,7 @@ import { ImportExportScreen } from '@/screens/importExport/ImportExportScreen';
 import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
 import { OwnershipScreen } from '@/screens/records/OwnershipScreen';
 import { RecordEditorScreen } from '@/screens/records/RecordEditorScreen';
+import { ScanScreen } from '@/screens/scan/ScanScreen';
 import { LegalScreen } from '@/screens/settings/LegalScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { SharingScreen } from '@/screens/sharing/SharingScreen';
@@ -54,6 +55,7 @@ export function ScreenStack() {
             <Stack.Screen name="VehicleDetail" component={VehicleScreen} />
             <Stack.Screen name="VehicleEditor" component={VehicleEditorScreen} />
             <Stack.Screen name="FillUpEditor" component={FillUpEditorScreen} />
+            <Stack.Screen name="Scan" component={ScanScreen} />
             <Stack.Screen name="RecordEditor" component={RecordEditorScreen} />
             <Stack.Screen name="ArchiveVehicle" component={ArchiveScreen} />
             <Stack.Screen name="Ownership" component={OwnershipScreen} />

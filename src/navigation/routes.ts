@@ -15,6 +15,7 @@ export type Routes = {
   RecordEditor: { vehicleId: string; recordId?: string; followsId?: string };
   VehicleEditor: { vehicleId?: string } | undefined;
   FillUpEditor: { vehicleId: string; fillUpId?: string };
+  Scan: undefined;
   Analytics: undefined;
   Map: Period & { vehicleId?: string };
   Settings: undefined;

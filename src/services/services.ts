@@ -4,9 +4,13 @@ import type { ClusterMapProps } from '@/components/map/ClusterPin';
 import type { Database } from '@/db/database';
 import type { Billing } from './billing/billing';
 import type { Files } from './files/files';
+import type { Locator } from './location';
 import type { Network } from './network';
+import type { Photos } from './photos';
 import type { Reminders } from './reminders/reminders';
 import type { Secrets } from './secrets/secrets';
+import type { StationFinder } from './stations/stationFinder';
+import type { TextReader } from './textReader/textReader';
 
 /** Everything that touches a device, a store or a network. An entry point builds these and hands them to the app. */
 export interface Services {
@@ -18,6 +22,10 @@ export interface Services {
   /** Null on desktop, which has the banner alone. */
   reminders: Reminders | null;
   files: Files;
+  locator: Locator;
+  stationFinder: StationFinder;
+  photos: Photos;
+  textReader: TextReader;
   network: Network;
   secrets: Secrets;
   /** Null in a build that has no sync server. */

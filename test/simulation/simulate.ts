@@ -1,4 +1,5 @@
 import { readStampedRows } from '@/db/logRows/stamped';
+import { rowKey } from '@/domain/backup/archive';
 import { Refusal } from '@/domain/log/refusal';
 import type { StampedRow } from '@contract/rows';
 import { DRIVER_ACTIONS, OPENING_ACTIONS, SHARING_ACTIONS } from './actions';
@@ -10,19 +11,19 @@ function ignoreRefusal(error: unknown) {
   if (!(error instanceof Refusal)) throw error;
 }
 
-/** Plays one seeded history, lets the network heal, and syncs everyone. Gives every row version that a driver wrote. */
+/** Plays one seeded history, lets the network heal, and syncs everyone. Gives each device's last write of each row. */
 export async function simulate(world: World): Promise<StampedRow[]> {
   const { clock, devices, network, pick, random } = world;
-  const written: StampedRow[] = [];
+  const written = new Map<string, StampedRow>();
 
   async function act(device: SimulatedDevice, action = pick([...DRIVER_ACTIONS, ...SHARING_ACTIONS])) {
     await action?.(device, world).catch(ignoreRefusal);
-    // A restore may not delete a shared vehicle, so the server is free to decline that one write.
-    written.push(
-      ...(await device.database.read((sql) =>
-        readStampedRows(sql, 'SELECT * FROM log_rows WHERE pending AND NOT (by_restore AND deleted)'),
-      )),
-    );
+    const unsent = (condition: string) =>
+      device.database.read((sql) => readStampedRows(sql, `SELECT * FROM log_rows WHERE pending AND ${condition}`));
+    const keyOf = (row: StampedRow) => `${devices.indexOf(device)} ${rowKey(row)}`;
+    for (const row of await unsent('true')) written.set(keyOf(row), row);
+    // A restore drops the device's own last edit of a vehicle, and the server may decline to delete that vehicle.
+    for (const row of await unsent('by_restore AND deleted')) written.delete(keyOf(row));
   }
 
   function turnTo(device: SimulatedDevice) {
@@ -50,5 +51,5 @@ export async function simulate(world: World): Promise<StampedRow[]> {
     turnTo(device);
     await device.sync();
   }
-  return written;
+  return [...written.values()];
 }

@@ -9,3 +9,4 @@ export { due, ownership, records } from './records';
 export { backup, transfer } from './transfer';
 export { analytics, map } from './analytics';
 export { sharing, sync } from './sync';
+export { scan, stations } from './pump';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { optionsOf } from '@/components/Chip';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { DateField } from '@/components/forms/DateField';
 import { Form } from '@/components/forms/Form';
+import { GRADE_OPTIONS } from '@/components/forms/options';
 import type { FuelHistory } from '@/domain/economy/fuelHistory';
 import type { FillUp, Vehicle } from '@/domain/log/entities';
 import { useDeleteFillUp, useSaveFillUp } from '@/hooks/useLogbook';
@@ -12,7 +12,7 @@ import type { StackNavigation } from '@/navigation/routes';
 import { useLeaveGuard } from '@/navigation/useLeaveGuard';
 import { signalSaved } from '@/services/haptics';
 import { showToast } from '@/store/toast';
-import { type FillUpData, GRADES } from '@contract/rows';
+import type { FillUpData } from '@contract/rows';
 import { AmountFields } from './AmountFields';
 import { ExtraFields } from './ExtraFields';
 import { confirmReading, OdometerField } from './OdometerField';
@@ -58,12 +58,7 @@ export function FillUpForm({ vehicle, history, original }: FillUpFormProps) {
       <OdometerField draft={draft} />
       <AmountFields draft={draft} />
       <TankSummary draft={draft} />
-      <ChoiceField
-        control={draft.control}
-        name="grade"
-        label={t('fillUps.grade')}
-        options={optionsOf(GRADES, (grade) => t(`fillUps.grades.${grade}`))}
-      />
+      <ChoiceField control={draft.control} name="grade" label={t('fillUps.grade')} options={GRADE_OPTIONS} />
       <StationField draft={draft} />
       <DateField control={draft.control} name="clockTime" label={t('fillUps.when')} withTime />
       <ExtraFields draft={draft} />

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { fillUpsExcept, type FuelHistory, fuelHistory } from '@/domain/economy/fuelHistory';
 import {
@@ -12,6 +12,7 @@ import {
 import type { FillUp, Vehicle } from '@/domain/log/entities';
 import { useApp } from '@/hooks/useApp';
 import { useSettings } from '@/hooks/useSettings';
+import { useReviewedScan } from '@/store/reviewedScan';
 import type { FillUpData } from '@contract/rows';
 
 /** The fill-up being typed, and what each part of the editor needs to know around it. */
@@ -37,6 +38,8 @@ export function useFillUpDraft(vehicle: Vehicle, history: FuelHistory, original:
   function fill(values: Partial<FillUpFormValues>) {
     form.setValues(values, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
   }
+
+  useEffect(() => useReviewedScan.subscribe(({ values }) => fill(values)));
 
   return { vehicle, original, others, schema, form, control: form.control, toFillUp, fill };
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { optionsOf } from '@/components/Chip';
-import { DISTANCE_OPTIONS, VOLUME_OPTIONS } from '@/components/forms/unitOptions';
+import { DISTANCE_OPTIONS, VOLUME_OPTIONS } from '@/components/forms/options';
 import { Menu, MenuChoice } from '@/components/Menu';
 import { Notice } from '@/components/Notice';
 import { ENCODINGS } from '@/domain/csv/lines';

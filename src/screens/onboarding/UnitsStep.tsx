@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { Form } from '@/components/forms/Form';
-import { CURRENCY_OPTIONS, DISTANCE_OPTIONS, ECONOMY_OPTIONS, VOLUME_OPTIONS } from '@/components/forms/unitOptions';
+import { CURRENCY_OPTIONS, DISTANCE_OPTIONS, ECONOMY_OPTIONS, VOLUME_OPTIONS } from '@/components/forms/options';
 import { Column } from '@/components/Stack';
 import type { Settings } from '@/domain/settings/settings';
 import { useChangeSettings, useSettings } from '@/hooks/useSettings';

@@ -4,12 +4,15 @@ import { Linking } from 'react-native';
 import { Menu, MenuRow } from '@/components/Menu';
 import { CONFIG } from '@/config';
 import { usePlan } from '@/hooks/usePlan';
+import { useBundledStationCount } from '@/hooks/useStations';
+import { formatNumber, UNKNOWN } from '@/i18n/format';
 import { showToast } from '@/store/toast';
 
 export function AboutMenu() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isPaid } = usePlan();
+  const stationCount = useBundledStationCount();
   const { version, supportEmail } = CONFIG;
 
   function writeToSupport() {
@@ -20,7 +23,7 @@ export function AboutMenu() {
   }
 
   return (
-    <Menu title={t('settings.about')}>
+    <Menu title={t('settings.about')} note={t('stations.credit')}>
       <MenuRow
         icon="star"
         label={t('upgrade.plan')}
@@ -34,6 +37,11 @@ export function AboutMenu() {
         onPress={writeToSupport}
       />
       <MenuRow icon="user-shield" label={t('legal.privacy.title')} onPress={() => navigation.navigate('Privacy')} />
+      <MenuRow
+        icon="map-marker-alt"
+        label={t('stations.bundled')}
+        value={stationCount === undefined ? UNKNOWN : formatNumber(stationCount)}
+      />
       <MenuRow icon="info-circle" label={t('settings.version')} value={version} />
     </Menu>
   );

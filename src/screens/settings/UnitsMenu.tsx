@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { CURRENCY_OPTIONS, DISTANCE_OPTIONS, ECONOMY_OPTIONS, VOLUME_OPTIONS } from '@/components/forms/unitOptions';
+import { CURRENCY_OPTIONS, DISTANCE_OPTIONS, ECONOMY_OPTIONS, VOLUME_OPTIONS } from '@/components/forms/options';
 import { Menu, MenuChoice } from '@/components/Menu';
 import { ownedInOtherUnit } from '@/domain/vehicles/garage';
 import { useGarage, useSwitchDistanceUnit } from '@/hooks/useGarage';

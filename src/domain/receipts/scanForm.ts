@@ -1,0 +1,32 @@
+import type { FillUpFormValues } from '@/domain/fillUps/fillUpForm';
+import { today } from '@/domain/time/calendar';
+import type { VolumeUnit } from '@contract/rows';
+import type { ScanFields } from './readReceipt';
+
+export function scanFormValues(fields: ScanFields, usualUnit: VolumeUnit) {
+  return {
+    date: fields.date?.value ?? '',
+    time: fields.time?.value ?? '',
+    quantity: fields.quantity?.value ?? '',
+    unit: fields.unit?.value ?? usualUnit,
+    pricePerUnit: fields.pricePerUnit?.value ?? '',
+    totalCost: fields.totalCost?.value ?? '',
+    grade: fields.grade?.value ?? null,
+    station: fields.station?.value ?? '',
+  };
+}
+
+export type ScanFormValues = ReturnType<typeof scanFormValues>;
+
+/** What a reviewed scan changes in the Fill-up Editor. A field that was left empty changes nothing there. */
+export function scannedIntoEditor(scan: ScanFormValues): Partial<FillUpFormValues> {
+  const { date, time, quantity, pricePerUnit, totalCost, grade, station } = scan;
+  const values: Partial<FillUpFormValues> = { source: 'scan' };
+  // The three go together: one left over from earlier typing would not fit the other two.
+  if (quantity || pricePerUnit || totalCost)
+    Object.assign(values, { quantity, pricePerUnit, totalCost, quantityUnit: scan.unit });
+  if (date && (time || date !== today())) values.clockTime = `${date}T${time || '12:00'}`;
+  if (grade) values.grade = grade;
+  if (station) values.stationName = station;
+  return values;
+}

@@ -1,0 +1,43 @@
+export const stations = {
+  type: 'Type station',
+  find: 'Find nearby stations',
+  finding: 'Looking for stations near you…',
+  nearby: 'Nearby stations',
+  unnamed: 'Unnamed station',
+  none: 'No station is known within {{distance}}. Type its name.',
+  noPosition: 'Your position could not be found. Type the station’s name.',
+  denied: 'Location is off for Brimlog, so type the station’s name.',
+  useMyPosition: 'Save my position as the place',
+  removePlace: 'Remove the place',
+  placed: 'The place is saved with this fill-up.',
+  bundled: 'Stations bundled',
+  credit: 'Station data © OpenStreetMap contributors, ODbL',
+} as const;
+
+export const scan = {
+  open: 'Scan',
+  beta: 'Beta',
+  frame: 'Fit the receipt or the pump’s display inside the frame.',
+  takePhoto: 'Take photo',
+  torchOn: 'Turn torch on',
+  torchOff: 'Turn torch off',
+  choosePhoto: 'Choose a photo',
+  askingTitle: 'Waiting for the camera',
+  deniedTitle: 'The camera is off for Brimlog',
+  deniedDetail: 'Allow it in your device’s settings, or scan a photo that you already have.',
+  noCameraTitle: 'The camera did not start',
+  noCameraDetail: 'You can scan a photo that you already have.',
+
+  review: 'Scan Review',
+  photo: 'The scanned photo',
+  reading: 'Reading the photo on this device…',
+  unreadable:
+    'The figures could not be read. Type them from the photo, or try again closer, flat on and without glare.',
+  check: 'Check the highlighted fields against the photo. Nothing is saved yet.',
+  date: 'Date',
+  confident: 'High confidence',
+  doubtful: 'Low confidence: check',
+  notFound: 'Not found',
+  use: 'Use values',
+  again: 'Scan again',
+} as const;

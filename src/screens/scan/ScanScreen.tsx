@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/Badge';
+import { Screen } from '@/navigation/Screen';
+import { SPACE } from '@/theme/scale';
+import { Capture } from './Capture';
+import { ScanReview } from './ScanReview';
+
+export function ScanScreen() {
+  const { t } = useTranslation();
+  const [imageUri, setImageUri] = useState<string | null>(null);
+  return (
+    <Screen
+      title={t(imageUri ? 'scan.review' : 'scan.open')}
+      actions={
+        <View style={styles.beta}>
+          <Badge label={t('scan.beta')} color="accentOnTint" />
+        </View>
+      }
+    >
+      {imageUri ? (
+        <ScanReview imageUri={imageUri} onRetake={() => setImageUri(null)} />
+      ) : (
+        <Capture onCaptured={setImageUri} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ beta: { marginRight: SPACE.md } });

@@ -1,0 +1,32 @@
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  type PermissionStatus,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
+import type { Position } from '@/domain/geo/position';
+
+/** Under a forecourt's roof, a fix may never come. */
+const PATIENCE_MS = 10_000;
+
+// In a browser, expo-location would otherwise accept a position of any age.
+const RECENT_AND_CLOSE = { accuracy: Accuracy.High, maximumAge: 60_000 };
+
+export type LocationPermission = `${PermissionStatus}`;
+
+export interface Locator {
+  permission(): Promise<LocationPermission>;
+  requestPermission(): Promise<LocationPermission>;
+  position(): Promise<Position>;
+}
+
+export const deviceLocator: Locator = {
+  permission: async () => (await getForegroundPermissionsAsync()).status,
+  requestPermission: async () => (await requestForegroundPermissionsAsync()).status,
+  async position() {
+    const timeout = new Promise<never>((_, reject) => setTimeout(reject, PATIENCE_MS, new Error('No position.')));
+    const { coords } = await Promise.race([getCurrentPositionAsync(RECENT_AND_CLOSE), timeout]);
+    return { lat: coords.latitude, lng: coords.longitude };
+  },
+};
