@@ -27,9 +27,8 @@ export function choose(name: Name) {
   return tap(name, 'radio');
 }
 
-export async function turn(position: 'on' | 'off', name: Name) {
-  const control = await screen.findByRole('switch', { name });
-  await touch(() => fireEvent(control, 'valueChange', position === 'on'));
+export function flip(name: Name) {
+  return tap(name, 'switch');
 }
 
 /** Types into each field, named by its label, in turn. */
@@ -52,6 +51,6 @@ export function openVehicle(name = 'Civic') {
 export async function logFillUp(odometer: string, quantity: string, { isPartial = false } = {}) {
   await tap('Add fill-up');
   await enter({ Odometer: odometer, Quantity: quantity, Total: '60' });
-  if (isPartial) await turn('off', 'Filled tank');
+  if (isPartial) await flip('Filled tank');
   await tap('Save fill-up');
 }

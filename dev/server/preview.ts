@@ -4,6 +4,7 @@ import express from 'express';
 import type { Mail } from '../../server/src/mailer';
 import { scratchDatabase } from './database';
 import { codeIn, createDevApp } from './devApp';
+import { serveWebBuild } from './webApp';
 
 const WEB_BUILD = path.join(__dirname, '../dist');
 
@@ -20,8 +21,7 @@ async function servePreview() {
       await pool.query('DELETE FROM rate_limits');
       response.send(codeIn(inbox.get(request.params.email)));
     })
-    .use(express.static(WEB_BUILD))
-    .use((_request, response) => response.sendFile('index.html', { root: WEB_BUILD }))
+    .use(serveWebBuild(WEB_BUILD))
     .listen(8090, 'localhost');
 
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);

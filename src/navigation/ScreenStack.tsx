@@ -21,13 +21,22 @@ import { VehicleEditorScreen } from '@/screens/vehicles/VehicleEditorScreen';
 import { VehicleScreen } from '@/screens/vehicles/VehicleScreen';
 import { useFlags } from '@/store/flags';
 import { useTheme } from '@/theme/theme';
+import { useReducedMotion } from '@/theme/useReducedMotion';
+import { LINKS } from './links';
+import { Panes } from './Panes';
 import type { Routes } from './routes';
+import { useDesktopKeys } from './useDesktopKeys';
 import { useReminderTaps } from './useReminderTaps';
 
 const Stack = createStackNavigator<Routes>();
 
 // Each screen draws its own header, so its title and actions come straight from its data.
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 }, title: 'Brimlog' };
+
+/** Opening an editor for something else then adds a screen, instead of replacing one that holds typing. */
+function whatIsEdited({ params }: { params: object | undefined }): string {
+  return JSON.stringify(params ?? {});
+}
 
 /** Without the app's colours here, pale edges show during transitions. */
 function useNavigationTheme(): Theme {
@@ -44,19 +53,24 @@ export function ScreenStack() {
   const onboardingDone = useFlags((flags) => flags.onboardingDone);
   const navigation = useNavigationContainerRef<Routes>();
   const [isReady, setIsReady] = useState(false);
+  const animation = useReducedMotion() ? 'none' : undefined;
   useReminderTaps(navigation, isReady);
+  useDesktopKeys(navigation);
 
   return (
-    <NavigationContainer ref={navigation} theme={theme} onReady={() => setIsReady(true)}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <NavigationContainer ref={navigation} theme={theme} linking={LINKS} onReady={() => setIsReady(true)}>
+      <Stack.Navigator
+        screenOptions={{ ...SCREEN_OPTIONS, animation }}
+        layout={({ state, children }) => <Panes state={state}>{children}</Panes>}
+      >
         {onboardingDone ? (
           <>
             <Stack.Screen name="Vehicles" component={GarageScreen} />
             <Stack.Screen name="VehicleDetail" component={VehicleScreen} />
-            <Stack.Screen name="VehicleEditor" component={VehicleEditorScreen} />
-            <Stack.Screen name="FillUpEditor" component={FillUpEditorScreen} />
+            <Stack.Screen name="VehicleEditor" component={VehicleEditorScreen} getId={whatIsEdited} />
+            <Stack.Screen name="FillUpEditor" component={FillUpEditorScreen} getId={whatIsEdited} />
             <Stack.Screen name="Scan" component={ScanScreen} />
-            <Stack.Screen name="RecordEditor" component={RecordEditorScreen} />
+            <Stack.Screen name="RecordEditor" component={RecordEditorScreen} getId={whatIsEdited} />
             <Stack.Screen name="ArchiveVehicle" component={ArchiveScreen} />
             <Stack.Screen name="Ownership" component={OwnershipScreen} />
             <Stack.Screen name="Sharing" component={SharingScreen} />

@@ -1,4 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -53,6 +55,17 @@ function TabBar({ state, navigation }: BottomTabBarProps) {
   );
 }
 
+/** On desktop the other tabs stay drawn underneath, where the Tab key would reach them. */
+function TabPage({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  return (
+    <View inert={!isFocused} style={styles.page}>
+      <Page isAboveTabBar>{children}</Page>
+    </View>
+  );
+}
+
 export function VehicleTabs({ logbook }: { logbook: Logbook }) {
   return (
     <Tabs.Navigator
@@ -63,9 +76,9 @@ export function VehicleTabs({ logbook }: { logbook: Logbook }) {
       {TABS.map(({ name, Content }) => (
         <Tabs.Screen key={name} name={name}>
           {() => (
-            <Page isAboveTabBar>
+            <TabPage>
               <Content logbook={logbook} />
-            </Page>
+            </TabPage>
           )}
         </Tabs.Screen>
       ))}
@@ -74,6 +87,7 @@ export function VehicleTabs({ logbook }: { logbook: Logbook }) {
 }
 
 const useStyles = themedStyles((palette) => ({
+  page: { flex: 1 },
   bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.xs, paddingVertical: SPACE.sm },
 }));

@@ -1,3 +1,4 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 import type { Period } from '@/domain/analytics/period';
 import type { PaidFeature } from '@/domain/tier/entitlement';
@@ -7,7 +8,7 @@ export type VehicleTabRoutes = { Fuel: undefined; Records: undefined; Stats: und
 export type Routes = {
   Onboarding: undefined;
   Vehicles: undefined;
-  VehicleDetail: { vehicleId: string; screen?: keyof VehicleTabRoutes };
+  VehicleDetail: { vehicleId: string } & NavigatorScreenParams<VehicleTabRoutes>;
   ArchiveVehicle: { vehicleId: string };
   Sharing: { vehicleId: string };
   Ownership: { vehicleId: string };

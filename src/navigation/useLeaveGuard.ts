@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { askToConfirm } from '@/store/dialog';
 
 /** Asks before a changed editor closes. Gives back a function to call once its work is stored. */
@@ -20,6 +21,14 @@ export function useLeaveGuard(hasChanges: boolean): () => void {
       isDestructive: true,
     }).then((discard) => discard && navigation.dispatch(data.action));
   });
+
+  // Reloading or closing the tab leaves the editor too.
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !hasChanges) return;
+    const hold = (event: Event) => event.preventDefault();
+    window.addEventListener('beforeunload', hold);
+    return () => window.removeEventListener('beforeunload', hold);
+  }, [hasChanges]);
 
   return function allowLeaving() {
     mayLeave.current = true;

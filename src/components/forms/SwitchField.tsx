@@ -1,11 +1,12 @@
 import { type FieldValues, useController } from 'react-hook-form';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 import type { Palette } from '@/theme/palette';
 import { SPACE } from '@/theme/scale';
 import { useTheme } from '@/theme/theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { Column, Row } from '../Stack';
+import { Column } from '../Stack';
+import { Touchable } from '../Touchable';
 import type { Bound } from './Field';
 
 interface Wording {
@@ -16,38 +17,43 @@ interface Wording {
 
 interface SwitchRowProps extends Wording {
   isOn: boolean;
-  onChange: (isOn: boolean) => void;
+  onChange: (isOn: boolean) => unknown;
 }
 
+/** The whole row is the control, since a switch alone is smaller than a thumb. */
 export function SwitchRow({ label, detail, detailColor = 'muted', isOn, onChange }: SwitchRowProps) {
   const { palette } = useTheme();
-  // On desktop the thumb has a colour of its own while the switch is on.
-  const thumb = { thumbColor: palette.onBanner, activeThumbColor: palette.onBanner };
+  // These two exist on desktop only.
+  const inert = { inert: true };
+  const thumbWhileOn = { activeThumbColor: palette.onBanner };
 
   return (
-    <Row>
+    <Touchable
+      role="switch"
+      label={label}
+      accessibilityHint={detail}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      style={styles.row}
+    >
       <Column fill gap="xs">
-        <AppText preset="strong" aria-hidden>
-          {label}
-        </AppText>
+        <AppText preset="strong">{label}</AppText>
         {detail && (
           <AppText preset="detail" color={detailColor}>
             {detail}
           </AppText>
         )}
       </Column>
-      <Switch
-        accessible
-        role="switch"
-        aria-label={label}
-        value={isOn}
-        onValueChange={onChange}
-        hitSlop={SPACE.md}
-        trackColor={{ true: palette.accent, false: palette.outline }}
-        ios_backgroundColor={palette.outline}
-        {...thumb}
-      />
-    </Row>
+      <View aria-hidden {...inert} style={styles.picture}>
+        <Switch
+          value={isOn}
+          trackColor={{ true: palette.accent, false: palette.outline }}
+          ios_backgroundColor={palette.outline}
+          thumbColor={palette.onBanner}
+          {...thumbWhileOn}
+        />
+      </View>
+    </Touchable>
   );
 }
 
@@ -58,8 +64,14 @@ export function SwitchField<Values extends FieldValues, Output>({
 }: Bound<Values, Output> & Wording) {
   const { field } = useController({ control, name });
   return (
-    <Card>
+    <Card style={styles.card}>
       <SwitchRow {...wording} isOn={field.value} onChange={field.onChange} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  picture: { pointerEvents: 'none' },
+  card: { paddingVertical: SPACE.md },
+});

@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 import { ChipChoice, optionsOf } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { DateInput } from '@/components/forms/DateInput';
@@ -14,14 +16,12 @@ import { addToDay, today } from '@/domain/time/calendar';
 import { LIMITS } from '@contract/limits';
 import { ReportCards } from './ReportCards';
 
-/** The cards of the Stats tab and of Analytics, under a period picker. */
-export const Report = memo(function Report({
-  logbooks,
-  compares = false,
-}: {
+interface ReportProps {
   logbooks: Logbook[];
   compares?: boolean;
-}) {
+}
+
+const PeriodReport = memo(function PeriodReport({ logbooks, compares = false }: ReportProps) {
   const { t } = useTranslation();
   const [choice, setChoice] = useState<PeriodChoice>('months12');
   const [custom, setCustom] = useState<Period>(() => ({ from: addToDay(today(), -1, 'month'), to: today() }));
@@ -82,3 +82,11 @@ export const Report = memo(function Report({
     </PageScroll>
   );
 });
+
+/** The cards of the Stats tab and of Analytics. Out of sight they are not worked out again, so no save waits for them. */
+export function Report({ logbooks, compares }: ReportProps) {
+  const isInSight = useIsFocused();
+  const [shown, setShown] = useState(logbooks);
+  if (isInSight && !shallow(shown, logbooks)) setShown(logbooks);
+  return <PeriodReport logbooks={shown} compares={compares} />;
+}

@@ -37,7 +37,7 @@ export function FillUpForm({ vehicle, history, original }: FillUpFormProps) {
   function leave() {
     allowLeaving();
     if (original) navigation.goBack();
-    else navigation.popTo('VehicleDetail', { vehicleId: vehicle.id });
+    else navigation.popTo('VehicleDetail', { vehicleId: vehicle.id, screen: 'Fuel' });
   }
 
   async function save(data: FillUpData) {

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { Menu } from '@/components/Menu';
 import { PageScroll } from '@/components/Page';
 import type { ScreenProps } from '@/navigation/routes';
 import { Screen } from '@/navigation/Screen';
+import { SupportRow } from './SupportRow';
 
 export function LegalScreen({ route }: ScreenProps<'Privacy' | 'Terms'>) {
   const { t } = useTranslation();
@@ -20,6 +22,9 @@ export function LegalScreen({ route }: ScreenProps<'Privacy' | 'Terms'>) {
             <AppText color="muted">{body}</AppText>
           </Card>
         ))}
+        <Menu>
+          <SupportRow />
+        </Menu>
       </PageScroll>
     </Screen>
   );

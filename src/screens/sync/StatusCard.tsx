@@ -11,7 +11,6 @@ import { useApp } from '@/hooks/useApp';
 import { describeFailure } from '@/i18n/failures';
 import { formatClockTime, joinDetails } from '@/i18n/format';
 import { useSyncStatus } from '@/store/syncStatus';
-import { showFailure } from '@/store/toast';
 
 const LOOKS = {
   off: { name: 'pause-circle', color: 'muted' },
@@ -52,7 +51,7 @@ export function StatusCard({ unsent }: { unsent: number }) {
         label={t('sync.toggle')}
         detail={unsent > 0 ? t('sync.unsent', { count: unsent }) : undefined}
         isOn={isOn}
-        onChange={(turnedOn) => switchSync(turnedOn).catch(showFailure)}
+        onChange={switchSync}
       />
       <StatusLine />
       {isOn && <Button preset="outline" icon="sync-alt" label={t('sync.now')} onPress={sync.now} />}

@@ -23,7 +23,9 @@ export function DueBanner() {
   return (
     <Touchable
       label={`${headline}, ${subtitle}`}
-      onPress={() => navigation.navigate('VehicleDetail', { vehicleId: item.vehicle.id, screen: 'Records' })}
+      onPress={() =>
+        navigation.navigate('VehicleDetail', { vehicleId: item.vehicle.id, screen: 'Records' }, { pop: true })
+      }
     >
       <LinearGradient colors={BANNER_GRADIENTS[item.urgency]} {...TO_BOTTOM_RIGHT} style={styles.banner}>
         <Icon name={item.urgency === 'overdue' ? 'exclamation-triangle' : 'bell'} color="heroStart" />

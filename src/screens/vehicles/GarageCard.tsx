@@ -18,9 +18,11 @@ import { useLogbook } from '@/hooks/useLogbook';
 import { useSettings } from '@/hooks/useSettings';
 import { formatDistance, formatEconomy, joinDetails } from '@/i18n/format';
 import { SPACE } from '@/theme/scale';
+import { useTheme } from '@/theme/theme';
 
-export function GarageCard({ vehicle }: { vehicle: Vehicle }) {
+export function GarageCard({ vehicle, isOpen }: { vehicle: Vehicle; isOpen: boolean }) {
   const { t } = useTranslation();
+  const { palette } = useTheme();
   const navigation = useNavigation();
   const { economyUnit } = useSettings();
   const logbook = useLogbook(vehicle.id).data;
@@ -35,10 +37,10 @@ export function GarageCard({ vehicle }: { vehicle: Vehicle }) {
   const economy = formatEconomy(logbook ? latestEconomy(logbook.history.entries) : null, economyUnit);
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isOpen && { borderColor: palette.accent }]}>
       <Touchable
         label={[t('vehicles.summary', { name, odometer, economy }), ...marks].join(', ')}
-        onPress={() => navigation.navigate('VehicleDetail', { vehicleId })}
+        onPress={() => navigation.navigate('VehicleDetail', { vehicleId, screen: 'Fuel' }, { pop: true })}
         style={styles.summary}
       >
         <Row wrap>

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { DAY_MS } from '@/domain/time/calendar';
 import { aRecord, aVehicle, daysFromNow, VEHICLE_ID } from '@test/builders';
-import { choose, enter, openVehicle, tap, tapInTurn, turn } from '@test/driver';
+import { choose, enter, flip, openVehicle, tap, tapInTurn } from '@test/driver';
 import { fakeReminders } from '@test/fakeReminders';
 import { renderApp } from '@test/renderApp';
 
@@ -142,7 +142,7 @@ describe('the shared history', () => {
       records: [aRecord({ notes: '<b>x</b>' })],
     });
     await tap('Ownership and history');
-    await turn(withCosts ? 'on' : 'off', 'Include costs');
+    if (withCosts) await flip('Include costs');
     await tap('Share history');
     return files.shared[0]?.text;
   }

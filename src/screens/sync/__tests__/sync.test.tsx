@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { aFillUp, VEHICLE_ID } from '@test/builders';
 import { OWNER_EMAIL } from '@test/device';
-import { enter, letTimePass, logFillUp, openVehicle, tap, tapInTurn, turn, waitUntilGone } from '@test/driver';
+import { enter, flip, letTimePass, logFillUp, openVehicle, tap, tapInTurn, waitUntilGone } from '@test/driver';
 import { fakeNetwork } from '@test/fakeNetwork';
 import { fakeSecrets } from '@test/fakeSecrets';
 import { renderApp } from '@test/renderApp';
@@ -70,7 +70,7 @@ it('marks a row pending until the network comes back', async () => {
 it('says Off once switched off', async () => {
   await renderSignedIn();
 
-  await turn('off', 'Sync');
+  await flip('Sync');
 
   expect(screen.getByRole('status')).toHaveTextContent(/Off/);
 });
