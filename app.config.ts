@@ -6,6 +6,9 @@ import { CONFIG } from './src/config';
 
 const { version, googleMapsKeys } = CONFIG;
 
+/** The stores take each number once. */
+const BUILD_NUMBER = 1;
+
 const NAVY = '#0D1527';
 
 const CAMERA_REASON = 'Brimlog reads a receipt or a pump from a photo, which never leaves your phone.';
@@ -21,11 +24,13 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: { foregroundImage: `${__dirname}/assets/mark.png`, backgroundColor: NAVY },
     // Libraries ask for these on our behalf, and Brimlog uses none of them.
     blockedPermissions: [

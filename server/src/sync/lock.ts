@@ -13,10 +13,11 @@ export async function lockVehicle(
 ): Promise<{ role: Role | null; revision: number }> {
   const {
     rows: [vehicle],
-  } = await client.query<{ owner_id: string | null; revision: number }>(
-    'SELECT owner_id, revision FROM vehicles WHERE id = $1 FOR UPDATE',
-    [vehicleId],
-  );
+  } = await client.query<{ owner_id: string | null; revision: number }>({
+    name: 'lockVehicle',
+    text: 'SELECT owner_id, revision FROM vehicles WHERE id = $1 FOR UPDATE',
+    values: [vehicleId],
+  });
   if (!vehicle) return { role: null, revision: 0 };
   if (vehicle.owner_id === account.id) return { role: 'owner', revision: vehicle.revision };
 

@@ -1,4 +1,4 @@
-import type { Pool } from 'pg';
+import type { Pool, PoolClient } from 'pg';
 import { mergePush, requirePushRight, tombstonesFor } from '@contract/merge';
 import type { Account, Push, PushResult } from '@contract/wire';
 import { type Queryable, transaction } from '../postgres';
@@ -15,15 +15,19 @@ async function involvesOthers(client: Queryable, vehicleId: string, account: Acc
   return rowCount === 1;
 }
 
+/** The first push of a vehicle makes its sender the owner. */
+async function lockOrClaim(client: PoolClient, { vehicleId, owned }: Push, account: Account) {
+  const locked = await lockVehicle(client, vehicleId, account);
+  if (locked.role !== null || !owned) return locked;
+
+  await client.query('INSERT INTO vehicles (id, owner_id) VALUES ($1, $2) ON CONFLICT DO NOTHING', [vehicleId, account.id]);
+  return lockVehicle(client, vehicleId, account);
+}
+
 export function acceptPush(pool: Pool, account: Account, push: Push): Promise<PushResult[]> {
   const { vehicleId, owned, rows } = push;
   return transaction(pool, async (client) => {
-    if (owned)
-      await client.query('INSERT INTO vehicles (id, owner_id) VALUES ($1, $2) ON CONFLICT DO NOTHING', [
-        vehicleId,
-        account.id,
-      ]);
-    const { role, revision } = await lockVehicle(client, vehicleId, account);
+    const { role, revision } = await lockOrClaim(client, push, account);
     requirePushRight(role, owned);
 
     const merged = mergePush(push, {

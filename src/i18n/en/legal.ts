@@ -1,4 +1,5 @@
 export const legal = {
+  questions: 'Questions',
   privacy: {
     title: 'Privacy',
     sections: [

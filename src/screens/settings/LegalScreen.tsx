@@ -22,7 +22,7 @@ export function LegalScreen({ route }: ScreenProps<'Privacy' | 'Terms'>) {
             <AppText color="muted">{body}</AppText>
           </Card>
         ))}
-        <Menu>
+        <Menu title={t('legal.questions')}>
           <SupportRow />
         </Menu>
       </PageScroll>
