@@ -21,6 +21,10 @@ export function requirePaid({ tier }: AccountTier): void {
   if (tier !== 'paid') throw new HttpError(402, 'Sharing needs the owner’s subscription.');
 }
 
+export function hasJoined(email: string, participants: Participant[]): boolean {
+  return participants.some((other) => other.email === email && other.status === 'accepted');
+}
+
 export function requireRoomFor(email: string, participants: Participant[]): void {
   const others = participants.filter(
     (other) => other.role !== 'owner' && other.status !== 'removed' && other.email !== email,

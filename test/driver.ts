@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 // What a driver does, found by role and label as a screen reader would find it.
 
@@ -25,6 +26,10 @@ export async function tapInTurn(...names: Name[]) {
 
 export function choose(name: Name) {
   return tap(name, 'radio');
+}
+
+export function openTab(name: Name) {
+  return tap(name, Platform.OS === 'ios' ? 'button' : 'tab');
 }
 
 export function flip(name: Name) {

@@ -69,7 +69,7 @@ export async function renderApp({ isFreshInstall = false, server = fakeServer(),
     server,
     stored: storedIn(database),
     refuseWrites: () => database.read((sql) => sql.script('PRAGMA query_only = ON')),
-    async restart() {
+    restart: async () => {
       screen.unmount();
       await launch(services);
     },

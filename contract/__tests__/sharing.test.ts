@@ -72,6 +72,13 @@ describeEitherServer((server) => {
       expect((await invitee.http.post(`/shares/${vehicleId}/accept`)).status).toBe(402);
     });
 
+    it('still lets the owner make an editor a viewer', async () => {
+      const editor = await share.aMember();
+      await share.subscribe('lapsed');
+
+      expect((await share.invite(editor.account.email, 'viewer')).status).toBe(204);
+    });
+
     it('lets an editor go on reading and writing', async () => {
       const editor = await share.aMember();
       await share.subscribe('lapsed');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { HttpError } from '@contract/httpError';
-import { requireOwner, requirePaid, requireRoomFor } from '@contract/sharing';
+import { hasJoined, requireOwner, requirePaid, requireRoomFor } from '@contract/sharing';
 import { type AccountTier, tierRequestSchema, tierUntil } from '@contract/store';
 import { type Account, type Invitation, inviteSchema, type Participant } from '@contract/wire';
 import { accountOf, type FakeRequest, type FakeRoute, type FakeState, type FakeVehicle, roleOn } from './state';
@@ -40,7 +40,7 @@ function ownedParticipants(call: FakeRequest, vehicleId = ''): Participant[] {
 function invite(call: FakeRequest) {
   const { vehicleId, email, role } = inviteSchema.parse(JSON.parse(call.text));
   const participants = ownedParticipants(call, vehicleId);
-  requirePaid(tierIn(call.state, accountOf(call).id));
+  if (!hasJoined(email, participants)) requirePaid(tierIn(call.state, accountOf(call).id));
   requireRoomFor(email, participants);
 
   const known = participants.find((participant) => participant.email === email);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isRefusal } from '@/domain/log/refusal';
 import type { Invite } from '@contract/wire';
 import type { Http } from './client';
 
@@ -18,8 +19,13 @@ export function acceptShare(http: Http, vehicleId: string) {
   });
 }
 
-export function leaveShare(http: Http, vehicleId: string) {
-  return http({ method: 'POST', url: `/shares/${vehicleId}/leave` }, z.unknown());
+/** A share that the server no longer has counts as left. */
+export async function leaveShare(http: Http, vehicleId: string): Promise<void> {
+  try {
+    await http({ method: 'POST', url: `/shares/${vehicleId}/leave` }, z.unknown(), { 404: 'invitationGone' });
+  } catch (error) {
+    if (!isRefusal(error, 'invitationGone')) throw error;
+  }
 }
 
 export function removeParticipant(http: Http, vehicleId: string, participantId: string) {

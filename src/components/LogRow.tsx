@@ -42,14 +42,14 @@ export function LogRow({
   return (
     <CardButton label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={styles.card}>
       <Row spread>
-        <AppText preset="strong" numberOfLines={1} style={styles.stretchy}>
+        <AppText preset="strong" numberOfLines={1} style={styles.title}>
           {title}
           {subtitle ? <AppText preset="detail" color="muted">{` · ${subtitle}`}</AppText> : null}
         </AppText>
         <AppText preset="figure">{cost}</AppText>
       </Row>
       <Row wrap gap="xs">
-        <AppText preset="detail" color="muted" numberOfLines={2} style={styles.stretchy}>
+        <AppText preset="detail" color="muted" numberOfLines={2} style={styles.details}>
           {details}
         </AppText>
         {figure && (
@@ -72,5 +72,7 @@ export function LogRow({
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.xs, padding: SPACE.md },
-  stretchy: { flexGrow: 1, flexShrink: 1 },
+  title: { flex: 1 },
+  // If it could shrink, a phone would squeeze it instead of wrapping the badges.
+  details: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -6,6 +6,7 @@ import { formatMonth } from '@/i18n/format';
 import { centered, SPACE } from '@/theme/scale';
 import { AppText } from './AppText';
 import { FLOATING_BUTTON_ROOM } from './DiscButton';
+import { KeyboardAwareScrollView } from './forms/KeyboardLayout';
 import { Column } from './Stack';
 
 interface MonthListProps<Item> {
@@ -14,6 +15,8 @@ interface MonthListProps<Item> {
   idOf: (item: Item) => string;
   dayOf: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
+  /** Keeps a focused field above the keyboard. */
+  hasTextInput?: boolean;
   /** What scrolls above the first row. */
   children: ReactNode;
 }
@@ -21,11 +24,17 @@ interface MonthListProps<Item> {
 /** FlashList's own distance on phones. On desktop it would draw twice as far before showing anything. */
 const DRAWN_AHEAD = 250;
 
+const ROOM_FOR_RESULTS = 64;
+
 // A row that was just saved belongs in view at the top, not scrolled away to hold the old first row in place.
 const LET_ROWS_MOVE = { disabled: true };
 
+function ScrollAboveKeyboard(props: ScrollViewProps) {
+  return <KeyboardAwareScrollView {...props} bottomOffset={ROOM_FOR_RESULTS} />;
+}
+
 /** A virtualised list of logs, newest first under a heading for each month. */
-export function MonthList<Item>({ items, idOf, dayOf, renderItem, children }: MonthListProps<Item>) {
+export function MonthList<Item>({ items, idOf, dayOf, renderItem, hasTextInput, children }: MonthListProps<Item>) {
   const newestFirst = useMemo(() => [...items].reverse(), [items]);
 
   function renderRow({ item, index }: { item: Item; index: number }) {
@@ -52,6 +61,7 @@ export function MonthList<Item>({ items, idOf, dayOf, renderItem, children }: Mo
       renderItem={renderRow}
       ListHeaderComponent={<Column style={[styles.column, styles.header]}>{children}</Column>}
       maintainVisibleContentPosition={LET_ROWS_MOVE}
+      renderScrollComponent={hasTextInput ? ScrollAboveKeyboard : undefined}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.list}

@@ -13,7 +13,9 @@ interface OverlayProps {
 /** Dims the app under its content. A tap outside, Android's back and Escape all close it. */
 export function Overlay({ label, placement, onClose, children }: PropsWithChildren<OverlayProps>) {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  // A sheet reaches the bottom edge, and pads itself.
+  const paddingBottom = placement === 'center' ? bottom + SPACE.xl : 0;
   return (
     <Modal
       transparent
@@ -23,7 +25,7 @@ export function Overlay({ label, placement, onClose, children }: PropsWithChildr
       aria-label={label}
       onRequestClose={onClose}
     >
-      <View style={[styles.scrim, { justifyContent: placement, paddingTop: top + SPACE.xl }]}>
+      <View style={[styles.scrim, { justifyContent: placement, paddingTop: top + SPACE.xl, paddingBottom }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         {children}
       </View>

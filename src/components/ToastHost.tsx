@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, useToast } from '@/store/toast';
 import { centered, RADIUS, SPACE } from '@/theme/scale';
@@ -20,6 +20,7 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!toast) return;
+    Keyboard.dismiss();
     const timer = setTimeout(hideToast, SHOWN_FOR_MS);
     return () => clearTimeout(timer);
   }, [toast]);

@@ -21,6 +21,16 @@ export function useDueItems(): DueItem[] | undefined {
 
 const PERMISSION = { queryKey: ['notificationPermission'] };
 
+/** Null where there are no notifications to allow. */
+function useNotificationPermission() {
+  const { reminders } = useApp();
+  return useQuery({ ...PERMISSION, queryFn: () => reminders?.isAllowed() ?? null });
+}
+
+export function useAreRemindersOff(): boolean {
+  return useNotificationPermission().data === false;
+}
+
 function toReminder({ item, daysAhead, moment }: DueAlert): Reminder {
   const name = recordName(item.record);
   return {
@@ -35,7 +45,7 @@ function toReminder({ item, daysAhead, moment }: DueAlert): Reminder {
 export function useScheduledReminders(): void {
   const { reminders } = useApp();
   const items = useDueItems();
-  const permission = useQuery({ ...PERMISSION, queryFn: () => reminders?.isAllowed() ?? false });
+  const permission = useNotificationPermission();
   // The scope runs one replacement at a time.
   const { mutate } = useMutation({
     scope: { id: 'reminders' },

@@ -9,7 +9,9 @@ import {
 import { useEffect } from 'react';
 import type { Database } from '@/db/database';
 import { writeEntitlement } from '@/db/entitlements';
+import { clamp } from '@/domain/numbers/arithmetic';
 import { type Entitlement, isPaidNow } from '@/domain/tier/entitlement';
+import { DAY_MS } from '@/domain/time/calendar';
 import { refreshAccountTier } from '@/services/billing/accountTier';
 import type { Billing } from '@/services/billing/billing';
 import { planQuery } from './queries';
@@ -50,7 +52,10 @@ export function useStoreUpdates(): void {
     () => app.billing?.listen((entitlement) => saveEntitlement(app.database, queryClient, entitlement)),
     [app, queryClient],
   );
-  useForeground(useQuery(tierCheckQuery(app)).refetch);
+  const { isPaid, expiresAt } = usePlan();
+  // Asking again just after the expiry finds the renewal, or else the lapse.
+  const refetchInterval = () => (isPaid && expiresAt ? clamp(expiresAt - Date.now(), PATIENCE_MS, DAY_MS) : false);
+  useForeground(useQuery({ ...tierCheckQuery(app), refetchInterval }).refetch);
 }
 
 /** Just after launch the cache may not know of a renewal yet, so a "no" waits for the first check. */

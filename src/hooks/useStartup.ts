@@ -5,7 +5,7 @@ import { createHttp } from '@/api/client';
 import { readAccount } from '@/db/account';
 import type { Services } from '@/services/services';
 import { createSyncScheduler } from '@/services/sync/scheduler';
-import { useSyncStatus } from '@/store/syncStatus';
+import { showSyncStatus } from '@/store/syncStatus';
 import { FONT_FILES } from '@/theme/typography';
 import { garageQuery, logWithChangesTo, planQuery, sessionQuery, settingsQuery } from './queries';
 import type { RunningApp } from './useApp';
@@ -25,7 +25,7 @@ async function openLog(services: Services, queryClient: QueryClient, onBlocked: 
 
   const http = createHttp(server, secrets.readToken);
   const sync = createSyncScheduler({ database, http, newId }, secrets, {
-    onStatus: (status) => useSyncStatus.setState({ status }),
+    onStatus: showSyncStatus,
     onFinished: (changed) => queryClient.refetchQueries(logWithChangesTo(changed)),
   });
   return { ...services, database, http, sync };

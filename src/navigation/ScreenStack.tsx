@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState } from 'react';
+import { Platform } from 'react-native';
 import { AnalyticsScreen } from '@/screens/analytics/AnalyticsScreen';
 import { MapScreen } from '@/screens/analytics/MapScreen';
 import { BackupScreen } from '@/screens/backup/BackupScreen';
@@ -53,7 +54,8 @@ export function ScreenStack() {
   const onboardingDone = useFlags((flags) => flags.onboardingDone);
   const navigation = useNavigationContainerRef<Routes>();
   const [isReady, setIsReady] = useState(false);
-  const animation = useReducedMotion() ? 'none' : undefined;
+  // Desktop has no transitions, and on iOS "none" would also turn off swiping back.
+  const animation = useReducedMotion() && Platform.OS !== 'web' ? 'fade' : undefined;
   useReminderTaps(navigation, isReady);
   useDesktopKeys(navigation);
 

@@ -2,7 +2,7 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -38,7 +38,8 @@ function TabBar({ state, navigation }: BottomTabBarProps) {
         return (
           <Touchable
             key={name}
-            role="tab"
+            // VoiceOver has no word for a tab, and would read it as plain text.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
             label={t(label)}
             aria-selected={isChosen}
             onPress={() => navigation.navigate(name)}

@@ -2,16 +2,17 @@ import {
   Accuracy,
   getCurrentPositionAsync,
   getForegroundPermissionsAsync,
-  type PermissionStatus,
+  PermissionStatus,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
+import { Platform } from 'react-native';
 import type { Position } from '@/domain/geo/position';
 
 /** Under a forecourt's roof, a fix may never come. */
 const PATIENCE_MS = 10_000;
 
 // In a browser, expo-location would otherwise accept a position of any age.
-const RECENT_AND_CLOSE = { accuracy: Accuracy.High, maximumAge: 60_000 };
+const RECENT_AND_CLOSE = { accuracy: Accuracy.High, maximumAge: 60_000, mayShowUserSettingsDialog: false };
 
 export type LocationPermission = `${PermissionStatus}`;
 
@@ -22,7 +23,11 @@ export interface Locator {
 }
 
 export const deviceLocator: Locator = {
-  permission: async () => (await getForegroundPermissionsAsync()).status,
+  async permission() {
+    const { status, canAskAgain } = await getForegroundPermissionsAsync();
+    // Android also says "denied" once an "Only this time" has run out.
+    return Platform.OS === 'android' && status === PermissionStatus.DENIED && canAskAgain ? 'undetermined' : status;
+  },
   requestPermission: async () => (await requestForegroundPermissionsAsync()).status,
   async position() {
     const timeout = new Promise<never>((_, reject) => setTimeout(reject, PATIENCE_MS, new Error('No position.')));

@@ -9,7 +9,13 @@ export interface Network {
 export const deviceNetwork: Network = {
   isOnline: async () => (await getNetworkStateAsync()).isConnected !== false,
   onReconnect(listener) {
-    const subscription = addNetworkStateListener(({ isConnected }) => isConnected && listener());
+    // Android reports every change of signal strength too.
+    let wasOnline = false;
+    const subscription = addNetworkStateListener(({ isConnected = false, isInternetReachable = true }) => {
+      const isOnline = isConnected && isInternetReachable;
+      if (isOnline && !wasOnline) listener();
+      wasOnline = isOnline;
+    });
     return () => subscription.remove();
   },
 };

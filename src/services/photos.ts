@@ -18,6 +18,15 @@ export interface Photos {
 }
 
 export function devicePhotos(discard: Photos['discard']): Photos {
+  /** The copy is upright, where a camera's file may lie on its side with only a note saying so. */
+  async function replaceWithCopy(uri: string, edited = ImageManipulator.manipulate(uri)): Promise<string> {
+    try {
+      return (await (await edited.renderAsync()).saveAsync()).uri;
+    } finally {
+      discard(uri);
+    }
+  }
+
   return {
     discard,
     requestCamera: async () => (await Camera.requestCameraPermissionsAsync()).granted,
@@ -28,16 +37,11 @@ export function devicePhotos(discard: Photos['discard']): Photos {
         mediaTypes: 'images',
         allowsEditing: Platform.OS === 'android',
       });
-      return assets?.[0]?.uri ?? null;
+      const uri = assets?.[0]?.uri ?? null;
+      return uri && Platform.OS === 'ios' ? replaceWithCopy(uri) : uri;
     },
 
-    async cropToGuide(photo, viewfinder) {
-      try {
-        const cropped = await ImageManipulator.manipulate(photo.uri).crop(guideWithin(photo, viewfinder)).renderAsync();
-        return (await cropped.saveAsync()).uri;
-      } finally {
-        discard(photo.uri);
-      }
-    },
+    cropToGuide: (photo, viewfinder) =>
+      replaceWithCopy(photo.uri, ImageManipulator.manipulate(photo.uri).crop(guideWithin(photo, viewfinder))),
   };
 }

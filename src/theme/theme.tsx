@@ -1,5 +1,5 @@
-import { createContext, type PropsWithChildren, use, useMemo } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, type PropsWithChildren, use, useEffect, useMemo } from 'react';
+import { Appearance, Platform, StyleSheet, useColorScheme } from 'react-native';
 import { useFlags, useFlagsAreLoaded } from '@/store/flags';
 import { type Palette, paletteFor, type Scheme } from './palette';
 
@@ -15,6 +15,11 @@ export function ThemeProvider({ children }: PropsWithChildren) {
   const system: Scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = chosen === 'system' ? system : chosen;
   const theme = useMemo(() => ({ scheme, palette: paletteFor(scheme, accent) }), [scheme, accent]);
+
+  // A phone's own dialogs and bars follow the choice too.
+  useEffect(() => {
+    if (Platform.OS !== 'web') Appearance.setColorScheme(chosen === 'system' ? 'unspecified' : chosen);
+  }, [chosen]);
 
   // Drawing anything before the choice is known would flash the wrong colours.
   return useFlagsAreLoaded() && <ThemeContext value={theme}>{children}</ThemeContext>;

@@ -3,7 +3,7 @@ import type { PoolClient } from 'pg';
 import { HttpError } from '@contract/httpError';
 import type { Role } from '@contract/roles';
 import { idSchema } from '@contract/rows';
-import { requireOwner, requirePaid, requireRoomFor } from '@contract/sharing';
+import { hasJoined, requireOwner, requirePaid, requireRoomFor } from '@contract/sharing';
 import { type Account, type Invitation, inviteSchema } from '@contract/wire';
 import type { ServerParts } from '../app';
 import { tierOf } from '../billing/purchases';
@@ -45,15 +45,13 @@ export function shareRoutes(parts: ServerParts): Router {
     const { vehicleId, email, role } = inviteSchema.parse(request.body);
     const { account } = response.locals;
     const tier = await tierOf(parts, account.id);
-    const isMember = (await participantsOf(pool, vehicleId)).some(
-      (other) => other.email === email && other.status === 'accepted',
-    );
-    if (!isMember) await countInvitation(account.id);
+    if (!hasJoined(email, await participantsOf(pool, vehicleId))) await countInvitation(account.id);
 
     await withVehicleLocked(vehicleId, account, async (client, ownRole) => {
       requireOwner(ownRole);
-      requirePaid(tier);
-      requireRoomFor(email, await participantsOf(client, vehicleId));
+      const participants = await participantsOf(client, vehicleId);
+      if (!hasJoined(email, participants)) requirePaid(tier);
+      requireRoomFor(email, participants);
       await client.query(
         `INSERT INTO participants (vehicle_id, email, role, status, invited_until)
          VALUES ($1, $2, $3, 'invited', now() + $4::interval)

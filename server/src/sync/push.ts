@@ -20,7 +20,10 @@ async function lockOrClaim(client: PoolClient, { vehicleId, owned }: Push, accou
   const locked = await lockVehicle(client, vehicleId, account);
   if (locked.role !== null || !owned) return locked;
 
-  await client.query('INSERT INTO vehicles (id, owner_id) VALUES ($1, $2) ON CONFLICT DO NOTHING', [vehicleId, account.id]);
+  await client.query('INSERT INTO vehicles (id, owner_id) VALUES ($1, $2) ON CONFLICT DO NOTHING', [
+    vehicleId,
+    account.id,
+  ]);
   return lockVehicle(client, vehicleId, account);
 }
 

@@ -1,9 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { dayOf, localClockTime, localMoment } from '@/domain/time/calendar';
 import { formatClockTime, formatFullDay } from '@/i18n/format';
+import { SPACE } from '@/theme/scale';
 import { useTheme } from '@/theme/theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -71,17 +72,19 @@ export function DateInput({ label, value, onChange, withTime = false, isOptional
       )}
       {wheel && (
         <Sheet title={label} onClose={() => setWheel(null)}>
-          <DateTimePicker
-            accessibilityLabel={t('common.dateWheel')}
-            value={wheel}
-            mode={withTime ? 'datetime' : 'date'}
-            display="spinner"
-            themeVariant={scheme}
-            onValueChange={(_, moment) => setWheel(moment)}
-            style={styles.wheel}
-          />
-          <Button label={t('common.done')} onPress={() => choose(wheel)} />
-          <Button label={t('common.cancel')} preset="plain" onPress={() => setWheel(null)} />
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.sheet}>
+            <DateTimePicker
+              accessibilityLabel={t('common.dateWheel')}
+              value={wheel}
+              mode={withTime ? 'datetime' : 'date'}
+              display="spinner"
+              themeVariant={scheme}
+              onValueChange={(_, moment) => setWheel(moment)}
+              style={styles.wheel}
+            />
+            <Button label={t('common.done')} onPress={() => choose(wheel)} />
+            <Button label={t('common.cancel')} preset="plain" onPress={() => setWheel(null)} />
+          </ScrollView>
         </Sheet>
       )}
     </View>
@@ -90,5 +93,6 @@ export function DateInput({ label, value, onChange, withTime = false, isOptional
 
 const styles = StyleSheet.create({
   opener: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  sheet: { gap: SPACE.sm },
   wheel: { alignSelf: 'center' },
 });

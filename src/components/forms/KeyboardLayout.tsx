@@ -1,12 +1,15 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { type StyleProp, useWindowDimensions, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView, KeyboardToolbar } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/theme/scale';
 
-export { KeyboardProvider } from 'react-native-keyboard-controller';
+export { KeyboardAwareScrollView, KeyboardProvider } from 'react-native-keyboard-controller';
 
 const TOOLBAR_HEIGHT = 42;
+
+/** In a shorter window, such as a phone on its side, the keyboard leaves room for the field alone. */
+const HEIGHT_FOR_FOOTER = 500;
 
 export type KeyboardLayoutProps = PropsWithChildren<{ footer: ReactNode; contentStyle: StyleProp<ViewStyle> }>;
 
@@ -15,11 +18,12 @@ export function KeyboardLayout({ footer, contentStyle, children }: KeyboardLayou
   // The page already ends this far above the screen's edge, where the keyboard starts.
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const liftsFooter = useWindowDimensions().height >= HEIGHT_FOR_FOOTER;
 
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={TOOLBAR_HEIGHT + footerHeight + SPACE.xxl}
+        bottomOffset={TOOLBAR_HEIGHT + (liftsFooter ? footerHeight + SPACE.xxl : SPACE.md)}
         extraKeyboardSpace={TOOLBAR_HEIGHT}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
@@ -27,6 +31,7 @@ export function KeyboardLayout({ footer, contentStyle, children }: KeyboardLayou
         {children}
       </KeyboardAwareScrollView>
       <KeyboardStickyView
+        enabled={liftsFooter}
         offset={{ opened: bottom - TOOLBAR_HEIGHT }}
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       >

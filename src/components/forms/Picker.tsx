@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Keyboard, StyleSheet } from 'react-native';
+import { FlatList, Keyboard, Platform, StyleSheet } from 'react-native';
 import { matching } from '@/domain/text/search';
 import { SPACE } from '@/theme/scale';
 import { AppText } from '../AppText';
@@ -54,6 +54,8 @@ function PickerSheet<Value>({
         keyExtractor={(option) => String(option.value)}
         renderItem={renderOption}
         initialNumToRender={MOST_WITHOUT_SEARCH}
+        automaticallyAdjustKeyboardInsets
+        keyboardDismissMode={Platform.OS === 'android' ? 'on-drag' : 'none'}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={<AppText color="muted">{t('common.noMatches')}</AppText>}
       />

@@ -35,7 +35,7 @@ export function PhoneMap({ destination, pins, onMoved }: ClusterMapProps) {
           key={key}
           coordinate={{ latitude: lat, longitude: lng }}
           anchor={{ x: 0.5, y: 0.5 }}
-          accessibilityLabel={label}
+          title={label}
           onPress={onPress}
         >
           <ClusterPin count={count} />

@@ -1,3 +1,4 @@
+import type { VehicleRecord } from '@/domain/log/entities';
 import type { Logbook } from '@/domain/log/logbook';
 import { sumOf } from '@/domain/numbers/arithmetic';
 
@@ -8,10 +9,17 @@ export interface TrustedReading {
   stepKm: number;
 }
 
-/**
- * Every reading that counts toward distance, oldest first. The starting odometer comes before the first fill-up. A
- * record's reading counts only if it is later and higher than the last, since real records hold zeros and guesses.
- */
+/** A record's reading counts only if it is higher than the last and no older, since real records hold zeros and guesses. */
+export function recordedSince(last: { day?: string | null; km: number | null } | null, records: VehicleRecord[]) {
+  const readings: { day: string; km: number }[] = [];
+  for (const { at: day, odometerKm: km } of records) {
+    const previous = readings.at(-1) ?? last;
+    if (km !== null && km > (previous?.km ?? 0) && day >= (previous?.day ?? '')) readings.push({ day, km });
+  }
+  return readings;
+}
+
+/** Every reading that counts toward distance, oldest first. The starting odometer comes before the first fill-up. */
 export function trustedReadings({ vehicle, history, records }: Logbook): TrustedReading[] {
   const readings: TrustedReading[] = [];
   let lastKm = vehicle.startOdometerKm;
@@ -32,10 +40,8 @@ export function trustedReadings({ vehicle, history, records }: Logbook): Trusted
     if (odometerKm === null) tanksInStep++;
     else trust(day, odometerKm, readings.length === 0 ? stepTo(odometerKm) : stepKm);
   }
-  for (const { at, odometerKm } of records) {
-    const isLater = at >= (readings.at(-1)?.day ?? '');
-    if (isLater && odometerKm !== null && odometerKm > (lastKm ?? 0)) trust(at, odometerKm, stepTo(odometerKm));
-  }
+  for (const { day, km } of recordedSince({ day: readings.at(-1)?.day, km: lastKm }, records))
+    trust(day, km, stepTo(km));
   return readings;
 }
 

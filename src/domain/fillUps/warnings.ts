@@ -1,5 +1,7 @@
-import type { FuelHistory } from '@/domain/economy/fuelHistory';
+import { recordedSince } from '@/domain/economy/odometer';
 import type { Vehicle } from '@/domain/log/entities';
+import type { Logbook } from '@/domain/log/logbook';
+import { dayOf } from '@/domain/time/calendar';
 import type { FillUpData } from '@contract/rows';
 
 export interface NearbyReading {
@@ -16,12 +18,14 @@ type TimedReading = Pick<FillUpData, 'at' | 'odometerKm'>;
 interface ReadingsAround {
   previous: NearbyReading | null;
   next: NearbyReading | null;
+  /** A record's reading since the last fill-up. It is a floor only: a tank's distance still counts from `previous`. */
+  recorded?: NearbyReading;
   /** How far beyond the previous reading a new one is still plausible. */
   limitKm: number;
 }
 
 /** The trusted readings on either side of a moment. One taken at that very moment counts as previous. */
-export function readingsAround(vehicle: Vehicle, others: FuelHistory, at: string): ReadingsAround {
+export function readingsAround({ vehicle, history: others, records }: Logbook, at: string): ReadingsAround {
   const time = Date.parse(at);
   const { startOdometerKm } = vehicle;
   let previous: NearbyReading | null = startOdometerKm === null ? null : { km: startOdometerKm, day: null };
@@ -38,17 +42,19 @@ export function readingsAround(vehicle: Vehicle, others: FuelHistory, at: string
     previous = reading;
     limitKm = others.stepLimitKm;
   }
-  return { previous, next: null, limitKm };
+  const recorded = recordedSince(previous, records).findLast(({ day }) => day < dayOf(at));
+  return { previous, next: null, recorded, limitKm };
 }
 
 /** A reading that was saved before is not questioned again unless it, or its time, changes. */
 export function odometerWarning(
   { at, odometerKm }: TimedReading,
   original: TimedReading | undefined,
-  { previous, next, limitKm }: ReadingsAround,
+  { previous, next, recorded, limitKm }: ReadingsAround,
 ): OdometerWarning | null {
   if (odometerKm === null || (original?.odometerKm === odometerKm && original.at === at)) return null;
-  if (previous && odometerKm < previous.km) return { kind: 'belowPrevious', reading: previous };
+  const highest = recorded ?? previous;
+  if (highest && odometerKm < highest.km) return { kind: 'belowPrevious', reading: highest };
 
   const rollsOver = previous && next && next.km < previous.km;
   if (next && !rollsOver && odometerKm > next.km) return { kind: 'aboveNext', reading: next };

@@ -1,5 +1,5 @@
 import { groupedBy } from '@/domain/log/groups';
-import { sumOf } from '@/domain/numbers/arithmetic';
+import { clamp, sumOf } from '@/domain/numbers/arithmetic';
 import { type Position, wrapLongitude } from './position';
 
 /** At zoom 0 the world is this many points wide, and each step doubles it, as on Google's maps. */
@@ -22,7 +22,7 @@ export interface Cluster<Point> extends Position {
 
 /** Mercator's distance south of the equator, as a share of the world's width. */
 function southing(lat: number): number {
-  const radians = (Math.max(-FURTHEST_LATITUDE, Math.min(FURTHEST_LATITUDE, lat)) * Math.PI) / 180;
+  const radians = (clamp(lat, -FURTHEST_LATITUDE, FURTHEST_LATITUDE) * Math.PI) / 180;
   return -Math.atanh(Math.sin(radians)) / (2 * Math.PI);
 }
 
@@ -73,6 +73,6 @@ export function cameraFor(points: Position[]): MapCamera {
 
   const width = 360 - widestGap;
   const shareOfWorld = Math.max(width / 360, southing(south) - southing(north));
-  const zoom = Math.max(0, Math.min(CLOSEST_ZOOM, Math.log2(FRAME_SIZE / WORLD_SIZE / shareOfWorld)));
+  const zoom = clamp(Math.log2(FRAME_SIZE / WORLD_SIZE / shareOfWorld), 0, CLOSEST_ZOOM);
   return { lat: (south + north) / 2, lng: wrapLongitude(west + width / 2), zoom };
 }

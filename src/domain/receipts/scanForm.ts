@@ -1,12 +1,12 @@
 import type { FillUpFormValues } from '@/domain/fillUps/fillUpForm';
-import { today } from '@/domain/time/calendar';
+import { dayOf, today } from '@/domain/time/calendar';
 import type { VolumeUnit } from '@contract/rows';
 import type { ScanFields } from './readReceipt';
 
 export function scanFormValues(fields: ScanFields, usualUnit: VolumeUnit) {
   return {
-    date: fields.date?.value ?? '',
-    time: fields.time?.value ?? '',
+    /** A clock time if a time was read, and otherwise a day. */
+    date: fields.date && fields.time ? `${fields.date.value}T${fields.time.value}` : (fields.date?.value ?? ''),
     quantity: fields.quantity?.value ?? '',
     unit: fields.unit?.value ?? usualUnit,
     pricePerUnit: fields.pricePerUnit?.value ?? '',
@@ -20,12 +20,12 @@ export type ScanFormValues = ReturnType<typeof scanFormValues>;
 
 /** What a reviewed scan changes in the Fill-up Editor. A field that was left empty changes nothing there. */
 export function scannedIntoEditor(scan: ScanFormValues): Partial<FillUpFormValues> {
-  const { date, time, quantity, pricePerUnit, totalCost, grade, station } = scan;
+  const { date, quantity, pricePerUnit, totalCost, grade, station } = scan;
   const values: Partial<FillUpFormValues> = { source: 'scan' };
   // The three go together: one left over from earlier typing would not fit the other two.
   if (quantity || pricePerUnit || totalCost)
     Object.assign(values, { quantity, pricePerUnit, totalCost, quantityUnit: scan.unit });
-  if (date && (time || date !== today())) values.clockTime = `${date}T${time || '12:00'}`;
+  if (date && date !== today()) values.clockTime = date === dayOf(date) ? `${date}T12:00` : date;
   if (grade) values.grade = grade;
   if (station) values.stationName = station;
   return values;

@@ -58,6 +58,7 @@ export const due = {
   logIt: 'Log it',
   renew: 'Renew',
   channel: 'Due dates',
+  turnOn: 'Turn on reminders',
   notificationsOff: 'Notifications are off, so this shows only in the app.',
 } as const;
 

@@ -19,6 +19,8 @@ export const sync = {
 
   toggle: 'Sync',
   states: { off: 'Off', syncing: 'Syncing', upToDate: 'Up to date', error: 'Error' },
+  lastSynced: 'Last synced: {{time}}',
+  stopped: 'Sync has stopped until you sign in again. Your changes are kept.',
   now: 'Sync now',
   pending: 'Pending',
   unsent_one: '1 unsent change',

@@ -107,7 +107,7 @@ export const transfer = {
 export const backup = {
   title: 'Backup',
   detail: 'One file with your own vehicles, their logs and your settings. Keep it somewhere other than this device.',
-  last: 'Last backup',
+  last: 'Last backup made',
   never: 'Never',
   create: 'Create backup',
   restore: 'Restore',

@@ -9,7 +9,9 @@ import { useApp } from '@/hooks/useApp';
 import { useGarage } from '@/hooks/useGarage';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLogbooks } from '@/hooks/useLogbook';
+import { usePlan } from '@/hooks/usePlan';
 import { formatDay, formatMoney, joinDetails } from '@/i18n/format';
+import { Missing } from '@/navigation/Missing';
 import type { ScreenProps } from '@/navigation/routes';
 import { Screen } from '@/navigation/Screen';
 import { type FillUpLink, FillUpSheet } from './FillUpLinks';
@@ -56,7 +58,9 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
   const { vehicleId, ...period } = route.params;
   const query = useLogbooks(useGarage().filter(({ id }) => !vehicleId || id === vehicleId));
   const online = useIsOnline();
+  const { isPaid } = usePlan();
 
+  if (!isPaid) return <Missing />;
   return (
     <Screen title={t('map.title')}>
       <QueryResult query={query}>

@@ -26,13 +26,13 @@ export function FillUpEditorScreen({ navigation, route }: ScreenProps<'FillUpEdi
   return (
     <Screen title={t(fillUpId ? 'fillUps.edit' : 'fillUps.new')} actions={!fillUpId && scan}>
       <WithLogbook id={vehicleId}>
-        {({ vehicle, history }) => (
+        {(logbook) => (
           <OpenedLog
-            vehicle={vehicle}
-            logs={history.entries.map((entry) => entry.fillUp)}
+            vehicle={logbook.vehicle}
+            logs={logbook.history.entries.map((entry) => entry.fillUp)}
             id={fillUpId}
-            renderForm={(original) => <FillUpForm vehicle={vehicle} history={history} original={original} />}
-            renderDetails={(fillUp) => <FillUpDetails vehicle={vehicle} fillUp={fillUp} />}
+            renderForm={(original) => <FillUpForm logbook={logbook} original={original} />}
+            renderDetails={(fillUp) => <FillUpDetails vehicle={logbook.vehicle} fillUp={fillUp} />}
           />
         )}
       </WithLogbook>

@@ -5,8 +5,8 @@ import { ChoiceField } from '@/components/forms/ChoiceField';
 import { DateField } from '@/components/forms/DateField';
 import { Form } from '@/components/forms/Form';
 import { GRADE_OPTIONS } from '@/components/forms/options';
-import type { FuelHistory } from '@/domain/economy/fuelHistory';
-import type { FillUp, Vehicle } from '@/domain/log/entities';
+import type { FillUp } from '@/domain/log/entities';
+import type { Logbook } from '@/domain/log/logbook';
 import { useDeleteFillUp, useSaveFillUp } from '@/hooks/useLogbook';
 import type { StackNavigation } from '@/navigation/routes';
 import { useLeaveGuard } from '@/navigation/useLeaveGuard';
@@ -20,18 +20,13 @@ import { StationField } from './StationField';
 import { TankSummary } from './TankSummary';
 import { useFillUpDraft } from './useFillUpDraft';
 
-interface FillUpFormProps {
-  vehicle: Vehicle;
-  history: FuelHistory;
-  original: FillUp | undefined;
-}
-
-export function FillUpForm({ vehicle, history, original }: FillUpFormProps) {
+export function FillUpForm({ logbook, original }: { logbook: Logbook; original: FillUp | undefined }) {
+  const { vehicle } = logbook;
   const { t } = useTranslation();
   const navigation = useNavigation<StackNavigation>();
   const saveFillUp = useSaveFillUp();
   const deleteFillUp = useDeleteFillUp();
-  const draft = useFillUpDraft(vehicle, history, original);
+  const draft = useFillUpDraft(logbook, original);
   const allowLeaving = useLeaveGuard(draft.form.formState.isDirty);
 
   function leave() {

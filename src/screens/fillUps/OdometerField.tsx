@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { TextField } from '@/components/forms/TextField';
 import { Notice } from '@/components/Notice';
 import { timestampFor } from '@/domain/fillUps/fillUpForm';
-import { type NearbyReading, type OdometerWarning, odometerWarning, readingsAround } from '@/domain/fillUps/warnings';
+import { type NearbyReading, type OdometerWarning, odometerWarning } from '@/domain/fillUps/warnings';
 import { fromMetric } from '@/domain/units/units';
 import { t } from '@/i18n';
 import { formatDay, formatDistance } from '@/i18n/format';
@@ -33,8 +33,11 @@ function digitsOf(km: number | null | undefined, unit: DistanceUnit): number {
 }
 
 /** Resolves to false if the reading is out of order and the driver would rather change it. */
-export async function confirmReading({ vehicle, others, original }: FillUpDraft, data: FillUpData): Promise<boolean> {
-  const warning = odometerWarning(data, original, readingsAround(vehicle, others, data.at));
+export async function confirmReading(
+  { vehicle, original, readingsAt }: FillUpDraft,
+  data: FillUpData,
+): Promise<boolean> {
+  const warning = odometerWarning(data, original, readingsAt(data.at));
   if (!warning || warning.kind === 'longJump') return true;
   return askToConfirm({
     title: t('fillUps.warnings.confirmTitle'),
@@ -44,14 +47,14 @@ export async function confirmReading({ vehicle, others, original }: FillUpDraft,
 }
 
 export function OdometerField({ draft }: { draft: FillUpDraft }) {
-  const { control, vehicle, others, original, schema } = draft;
+  const { control, vehicle, original, schema } = draft;
   const unit = vehicle.distanceUnit;
   const [isFocused, setIsFocused] = useState(false);
   const [text, clockTime] = useWatch({ control, name: ['odometer', 'clockTime'] });
 
   const odometerKm = schema.in.shape.odometer.safeParse(text).data ?? null;
   const at = timestampFor(clockTime, original);
-  const around = readingsAround(vehicle, others, at);
+  const around = draft.readingsAt(at);
   // Every reading is too low until its last digit is in.
   const isHalfTyped = isFocused && digitsOf(odometerKm, unit) < digitsOf(around.previous?.km, unit);
   const warning = isHalfTyped ? null : odometerWarning({ at, odometerKm }, original, around);

@@ -19,8 +19,13 @@ function NearbyChips({ draft, stations }: { draft: FillUpDraft; stations: Nearby
   const { t } = useTranslation();
   const [chosenLat, chosenLng] = useWatch({ control: draft.control, name: ['lat', 'lng'] });
 
+  const isChosen = ({ lat, lng }: Station) => lat === chosenLat && lng === chosenLng;
+
   function pick({ name, lat, lng }: Station) {
-    draft.fill({ lat, lng, stationName: name || draft.form.getValues('stationName') });
+    // An unnamed station takes a name that was typed, but not that of the station picked before it.
+    const shown = draft.form.getValues('stationName');
+    const wasPicked = stations.some((station) => isChosen(station) && station.name === shown);
+    draft.fill({ lat, lng, stationName: name || (wasPicked ? '' : shown) });
   }
 
   return (
@@ -33,7 +38,7 @@ function NearbyChips({ draft, stations }: { draft: FillUpDraft; stations: Nearby
               station.name || t('stations.unnamed'),
               formatDistance(station.distanceKm, draft.vehicle.distanceUnit),
             )}
-            isChosen={station.lat === chosenLat && station.lng === chosenLng}
+            isChosen={isChosen(station)}
             onPress={() => pick(station)}
           />
         ))}

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { fillUpsExcept, type FuelHistory, fuelHistory } from '@/domain/economy/fuelHistory';
+import { fillUpsExcept, fuelHistory } from '@/domain/economy/fuelHistory';
 import {
   blankFillUpValues,
   fillUpFormSchema,
@@ -9,14 +9,16 @@ import {
   fillUpFormValues,
   usualGrade,
 } from '@/domain/fillUps/fillUpForm';
-import type { FillUp, Vehicle } from '@/domain/log/entities';
+import { readingsAround } from '@/domain/fillUps/warnings';
+import type { FillUp } from '@/domain/log/entities';
+import type { Logbook } from '@/domain/log/logbook';
 import { useApp } from '@/hooks/useApp';
 import { useSettings } from '@/hooks/useSettings';
 import { useReviewedScan } from '@/store/reviewedScan';
 import type { FillUpData } from '@contract/rows';
 
 /** The fill-up being typed, and what each part of the editor needs to know around it. */
-export function useFillUpDraft(vehicle: Vehicle, history: FuelHistory, original: FillUp | undefined) {
+export function useFillUpDraft({ vehicle, history, records }: Logbook, original: FillUp | undefined) {
   const { newId } = useApp();
   const { volumeUnit } = useSettings();
   // Chosen once, so that saving twice stores one row.
@@ -34,6 +36,10 @@ export function useFillUpDraft(vehicle: Vehicle, history: FuelHistory, original:
     return { ...original, ...data, id, vehicleId: vehicle.id };
   }
 
+  function readingsAt(at: string) {
+    return readingsAround({ vehicle, history: others, records }, at);
+  }
+
   /** Fills fields on the driver's behalf, as if they had been typed. */
   function fill(values: Partial<FillUpFormValues>) {
     form.setValues(values, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
@@ -41,7 +47,7 @@ export function useFillUpDraft(vehicle: Vehicle, history: FuelHistory, original:
 
   useEffect(() => useReviewedScan.subscribe(({ values }) => fill(values)));
 
-  return { vehicle, original, others, schema, form, control: form.control, toFillUp, fill };
+  return { vehicle, original, others, schema, form, control: form.control, toFillUp, readingsAt, fill };
 }
 
 export type FillUpDraft = ReturnType<typeof useFillUpDraft>;

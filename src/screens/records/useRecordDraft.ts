@@ -8,6 +8,7 @@ import type { Logbook } from '@/domain/log/logbook';
 import { blankRecord, recordFormSchema, recordFormValues, type RecordFormValues } from '@/domain/records/recordForm';
 import { today } from '@/domain/time/calendar';
 import { useApp } from '@/hooks/useApp';
+import { usePlan } from '@/hooks/usePlan';
 import type { RecordData } from '@contract/rows';
 
 function startingRecord(logbook: Logbook, followed: VehicleRecord | undefined): RecordData {
@@ -23,7 +24,10 @@ function startingRecord(logbook: Logbook, followed: VehicleRecord | undefined): 
 export function useRecordDraft(logbook: Logbook, original: VehicleRecord | undefined, followsId: string | undefined) {
   const { newId } = useApp();
   const { vehicle, records } = logbook;
-  const followed = records.find((record) => record.id === followsId);
+  const { isPaid } = usePlan();
+  const due = records.find((record) => record.id === followsId);
+  // Without Plus, a carried-on target could be neither changed nor cleared.
+  const followed = due && !isPaid ? { ...due, parts: null, nextDueDate: null, nextDueOdometerKm: null } : due;
   const [id] = useState(() => original?.id ?? newId());
   const [start] = useState(() => original ?? startingRecord(logbook, followed));
   const schema = useMemo(() => recordFormSchema(vehicle, start), [vehicle, start]);

@@ -61,7 +61,13 @@ export function ScannedFields({ control, fields }: { control: Control<ScanFormVa
         </WithConfidence>
       </FieldRow>
       <WithConfidence guess={fields.date}>
-        <DateField control={control} name="date" label={t('scan.date')} isOptional />
+        <DateField
+          control={control}
+          name="date"
+          label={t('scan.date')}
+          withTime={fields.time !== undefined}
+          isOptional
+        />
       </WithConfidence>
       <WithConfidence guess={fields.unit}>
         <ChoiceField control={control} name="unit" label={t('fillUps.quantityUnit')} options={VOLUME_OPTIONS} />

@@ -19,6 +19,7 @@ function OwnerControls({ vehicle, participant }: { vehicle: Vehicle; participant
   const remove = useRemoveParticipant(vehicle.id);
   const email = participant.email ?? '';
   const role = participant.role === 'editor' ? 'viewer' : 'editor';
+  const changeRole = () => invite({ vehicleId: vehicle.id, email, role });
 
   async function confirmRemove() {
     const confirmed = await askToConfirm({
@@ -35,7 +36,7 @@ function OwnerControls({ vehicle, participant }: { vehicle: Vehicle; participant
       <Button
         preset="plain"
         label={t(role === 'editor' ? 'sharing.makeEditor' : 'sharing.makeViewer')}
-        onPress={() => ifPaid(() => invite({ vehicleId: vehicle.id, email, role }))}
+        onPress={participant.status === 'accepted' ? changeRole : () => ifPaid(changeRole)}
       />
       <Button preset="plain" label={t('sharing.remove')} onPress={confirmRemove} />
     </Row>

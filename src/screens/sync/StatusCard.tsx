@@ -10,6 +10,7 @@ import { useSession, useSwitchSync } from '@/hooks/useAccount';
 import { useApp } from '@/hooks/useApp';
 import { describeFailure } from '@/i18n/failures';
 import { formatClockTime, joinDetails } from '@/i18n/format';
+import { useFlags } from '@/store/flags';
 import { useSyncStatus } from '@/store/syncStatus';
 
 const LOOKS = {
@@ -22,6 +23,8 @@ const LOOKS = {
 export function StatusLine() {
   const { t } = useTranslation();
   const { status } = useSyncStatus();
+  const lastSyncAt = useFlags((flags) => flags.lastSyncAt);
+  const isBehind = status.state === 'off' || status.state === 'error';
   return (
     <Row gap="md" accessible role="status" aria-live="polite">
       <Icon {...LOOKS[status.state]} />
@@ -32,6 +35,11 @@ export function StatusLine() {
         {status.state === 'error' && (
           <AppText preset="detail" color="muted">
             {describeFailure(status.error)}
+          </AppText>
+        )}
+        {isBehind && lastSyncAt !== null && (
+          <AppText preset="detail" color="muted">
+            {t('sync.lastSynced', { time: formatClockTime(localClockTime(lastSyncAt)) })}
           </AppText>
         )}
       </Column>

@@ -11,6 +11,7 @@ import type { Vehicle } from '@/domain/log/entities';
 import { usePaidGate } from '@/hooks/useAccess';
 import { useGarage } from '@/hooks/useGarage';
 import { Invitations } from '../sharing/Invitations';
+import { SignedOutNotice } from '../sync/SignedOutNotice';
 import { DueBanner } from './DueBanner';
 import { GarageCard } from './GarageCard';
 
@@ -42,6 +43,7 @@ export function GaragePane({ openVehicleId }: { openVehicleId?: string }) {
       </TitleBar>
       <Page>
         <PageScroll>
+          <SignedOutNotice />
           <Invitations />
           <DueBanner />
           {garage.filter((vehicle) => vehicle.status === 'active').map(cardOf)}

@@ -15,6 +15,6 @@ export interface Billing {
   /** Proof of the subscription for our server, or null without one. */
   getReceipt(): Promise<Receipt | null>;
   buy(): Promise<BuyResult>;
-  restore(): Promise<Entitlement>;
+  restore(): Promise<BuyResult>;
   manage(): Promise<void>;
 }

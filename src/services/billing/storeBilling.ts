@@ -71,6 +71,11 @@ export function storeBilling(): Billing {
     else if (purchase.purchaseState === 'pending') answerBuyer?.('pending');
   }
 
+  /** On iOS a request ends with its one purchase, which the listener never gets if it has seen that one before. */
+  function onRequestEnded(purchase: iap.Purchase | iap.Purchase[] | null) {
+    if (purchase && !Array.isArray(purchase)) answerBuyer?.(getStatus());
+  }
+
   function onError(error: { code?: iap.ErrorCode }) {
     answerBuyer?.(outcomeOf(error));
     answerBuyer = undefined;
@@ -79,7 +84,7 @@ export function storeBilling(): Billing {
   return {
     getStatus,
     getPrice: async () => (await fetchProduct()).displayPrice,
-    restore: () => atStore(iap.restorePurchases).then(getStatus),
+    restore: () => atStore(() => iap.restorePurchases().then(getStatus, outcomeOf)),
     manage: () => atStore(() => iap.deepLinkToSubscriptions({ skuAndroid: PRODUCT_ID, packageNameAndroid: APP_ID })),
 
     async getReceipt() {
@@ -96,7 +101,7 @@ export function storeBilling(): Billing {
     async buy() {
       const product = await fetchProduct();
       const result = new Promise<BuyResult>((resolve) => (answerBuyer = resolve));
-      requestSubscription(product).catch(onError);
+      requestSubscription(product).then(onRequestEnded, onError);
       return result.finally(() => (answerBuyer = undefined));
     },
   };

@@ -1,10 +1,15 @@
 import { fuelHistory } from '@/domain/economy/fuelHistory';
 import type { FillUp } from '@/domain/log/entities';
-import { aFillUp, aVehicle, full, noonOn, week, weekly } from '@test/builders';
+import type { Logbook } from '@/domain/log/logbook';
+import { aFillUp, aRecord, aVehicle, full, noonOn, week, weekly } from '@test/builders';
 import { odometerWarning, readingsAround } from '../warnings';
 
-function warningFor(odometerKm: number, at: string, others: FillUp[], vehicle = aVehicle()) {
-  return odometerWarning({ at, odometerKm }, undefined, readingsAround(vehicle, fuelHistory(others), at))?.kind;
+function logOf(fillUps: FillUp[], rest?: Partial<Logbook>): Logbook {
+  return { vehicle: aVehicle(), history: fuelHistory(fillUps), records: [], ...rest };
+}
+
+function warningFor(odometerKm: number, at: string, others: FillUp[], rest?: Partial<Logbook>) {
+  return odometerWarning({ at, odometerKm }, undefined, readingsAround(logOf(others, rest), at))?.kind;
 }
 
 const MAY = [
@@ -20,7 +25,13 @@ it.each([
 });
 
 it('warns of a first reading below the starting odometer', () => {
-  expect(warningFor(900, week(0), [], aVehicle({ startOdometerKm: 1000 }))).toBe('belowPrevious');
+  expect(warningFor(900, week(0), [], { vehicle: aVehicle({ startOdometerKm: 1000 }) })).toBe('belowPrevious');
+});
+
+it('warns of a reading below that of a service since the last fill-up', () => {
+  const records = [aRecord({ at: '2024-05-25', odometerKm: 2500 })];
+
+  expect(warningFor(2300, noonOn('2024-05-30'), MAY, { records })).toBe('belowPrevious');
 });
 
 it('accepts a backdated reading that fits between its neighbours', () => {
@@ -37,7 +48,7 @@ it('does not question the reading after a rollover', () => {
 
 it('does not question a saved reading that was left alone', () => {
   const original = aFillUp({ at: week(1), odometerKm: 1400 });
-  const around = readingsAround(aVehicle(), fuelHistory(weekly(full(1500))), original.at);
+  const around = readingsAround(logOf(weekly(full(1500))), original.at);
 
   expect(odometerWarning({ ...original }, original, around)).toBeNull();
 });

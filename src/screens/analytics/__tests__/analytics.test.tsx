@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { aFillUp, anotherVehicle, aVehicle, full, partial, weekly } from '@test/builders';
-import { choose, openVehicle, tap, tapInTurn } from '@test/driver';
+import { choose, openTab, openVehicle, tap, tapInTurn } from '@test/driver';
 import { fakeNetwork } from '@test/fakeNetwork';
 import { renderApp } from '@test/renderApp';
 
@@ -9,7 +9,7 @@ type Setup = Parameters<typeof renderApp>[0];
 async function openStats(setup: Setup) {
   await renderApp({ plan: 'paid', ...setup });
   await openVehicle();
-  await tap('Stats', 'tab');
+  await openTab('Stats');
 }
 
 async function openAllTime(setup: Setup) {

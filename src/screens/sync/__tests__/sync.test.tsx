@@ -85,6 +85,24 @@ it('asks to sign in again after a 401', async () => {
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(OWNER_EMAIL);
 });
 
+it('says on Vehicles that sync has stopped after a 401', async () => {
+  const { server, restart } = await renderSignedIn();
+
+  server.setSwitches({ status: 401 });
+  await restart();
+
+  expect(await screen.findByText(/^Sync has stopped/)).toBeOnTheScreen();
+});
+
+it('says when it last synced, once syncing fails', async () => {
+  const { server } = await renderSignedIn();
+
+  server.setSwitches({ status: 500 });
+  await tap('Sync now');
+
+  expect(screen.getByText(/^Last synced: Today/)).toBeOnTheScreen();
+});
+
 it.each([
   ['Copy its own vehicles to my account', 1],
   ['Remove it from this device', 0],

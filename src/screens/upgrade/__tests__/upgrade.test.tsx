@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Refusal } from '@/domain/log/refusal';
+import { paidUntil } from '@/domain/tier/entitlement';
 import type { Billing } from '@/services/billing/billing';
 import { aFillUp, anotherVehicle, aVehicle } from '@test/builders';
 import { letTimePass, openVehicle, tap } from '@test/driver';
@@ -111,4 +112,15 @@ describe('at the free limit', () => {
 
     expect(screen.getByText('Towing')).toBeOnTheScreen();
   });
+});
+
+it('locks the extra vehicle when the subscription runs out with the app open', async () => {
+  const endingSoon = paidUntil(Date.now() + 60_000);
+  const billing = { ...fakeBilling('paid'), getStatus: async () => endingSoon };
+  await renderApp({ plan: 'paid', vehicles: [aVehicle(), anotherVehicle()], services: { billing } });
+  expect(screen.queryByText('Read-only')).not.toBeOnTheScreen();
+
+  await letTimePass(70_000);
+
+  expect(screen.getByText('Read-only')).toBeOnTheScreen();
 });

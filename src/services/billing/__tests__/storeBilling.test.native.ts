@@ -61,6 +61,19 @@ it('answers a purchase with its entitlement', async () => {
   expect(await result).toMatchObject({ tier: 'paid', expiresAt: NEXT_YEAR });
 });
 
+it('answers a purchase that the App Store does not report a second time', async () => {
+  store.requestPurchase.mockResolvedValue(aPurchase());
+  store.getAvailablePurchases.mockResolvedValue([aPurchase()]);
+
+  expect(await billing.buy()).toMatchObject({ tier: 'paid' });
+});
+
+it('takes a cancelled restore as no error', async () => {
+  store.restorePurchases.mockRejectedValue({ code: iap.ErrorCode.UserCancelled });
+
+  expect(await billing.restore()).toBe('cancelled');
+});
+
 it('does not finish a transaction until its entitlement is saved', async () => {
   save.mockReturnValue(new Promise(() => undefined));
 

@@ -56,6 +56,16 @@ describe('a row of our own export', () => {
     expect(await storedIn(database).fillUps()).toMatchObject([{ id: fillUp.id }]);
   });
 
+  it('comes back as a top-off beside the fill-up that it followed', async () => {
+    const topOff = aFillUp({ liters: 5 });
+    const { database, fillUpsCsv } = await exported({ fillUps: [fillUp, topOff] });
+    await database.write((sql) => deleteLog(sql, 'fillUp', topOff));
+
+    await importInto(database, [fillUpsCsv]);
+
+    expect(await storedIn(database).fillUps()).toHaveLength(2);
+  });
+
   it('gets a new id when sent to another vehicle', async () => {
     const van = anotherVehicle();
     const { database, fillUpsCsv } = await exported({ vehicles: [aVehicle(), van], fillUps: [fillUp] });
