@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { monthOf } from '@/domain/time/calendar';
 import { formatMonth } from '@/i18n/format';
 import { centered, SPACE } from '@/theme/scale';
