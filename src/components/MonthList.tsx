@@ -15,8 +15,6 @@ interface MonthListProps<Item> {
   idOf: (item: Item) => string;
   dayOf: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
-  /** Keeps a focused field above the keyboard. */
-  hasTextInput?: boolean;
   /** What scrolls above the first row. */
   children: ReactNode;
 }
@@ -34,7 +32,7 @@ function ScrollAboveKeyboard(props: ScrollViewProps) {
 }
 
 /** A virtualised list of logs, newest first under a heading for each month. */
-export function MonthList<Item>({ items, idOf, dayOf, renderItem, hasTextInput, children }: MonthListProps<Item>) {
+export function MonthList<Item>({ items, idOf, dayOf, renderItem, children }: MonthListProps<Item>) {
   const newestFirst = useMemo(() => [...items].reverse(), [items]);
 
   function renderRow({ item, index }: { item: Item; index: number }) {
@@ -61,7 +59,7 @@ export function MonthList<Item>({ items, idOf, dayOf, renderItem, hasTextInput, 
       renderItem={renderRow}
       ListHeaderComponent={<Column style={[styles.column, styles.header]}>{children}</Column>}
       maintainVisibleContentPosition={LET_ROWS_MOVE}
-      renderScrollComponent={hasTextInput ? ScrollAboveKeyboard : undefined}
+      renderScrollComponent={ScrollAboveKeyboard}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.list}

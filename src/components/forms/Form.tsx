@@ -1,5 +1,5 @@
-import { createContext, type PropsWithChildren, useRef, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { type PropsWithChildren, useRef, useState } from 'react';
+import { View } from 'react-native';
 import { describeFailure } from '@/i18n/failures';
 import { centered, type MAX_WIDTH, SPACE } from '@/theme/scale';
 import { themedStyles } from '@/theme/theme';
@@ -8,9 +8,6 @@ import { Notice } from '../Notice';
 import { ProgressBar } from '../ProgressBar';
 import { Column } from '../Stack';
 import { KeyboardLayout } from './KeyboardLayout';
-
-/** What Enter does in a form's text field. On a phone the key only closes the keyboard. */
-export const SubmitOnEnter = createContext<(() => unknown) | undefined>(undefined);
 
 interface FormProps {
   submitLabel: string;
@@ -40,7 +37,7 @@ export function Form({
   const isSubmitting = useRef(false);
 
   async function submit() {
-    if (isSubmitting.current) return;
+    if (isSubmitting.current || isWaiting) return;
     isSubmitting.current = true;
     setIsSaving(true);
     setFailure(null);
@@ -64,8 +61,8 @@ export function Form({
   );
 
   return (
-    <KeyboardLayout footer={footer} contentStyle={[centered(width), styles.fields]}>
-      <SubmitOnEnter value={Platform.OS === 'web' && !isBusy ? submit : undefined}>{children}</SubmitOnEnter>
+    <KeyboardLayout footer={footer} contentStyle={[centered(width), styles.fields]} onEnter={submit}>
+      {children}
     </KeyboardLayout>
   );
 }

@@ -11,7 +11,12 @@ const TOOLBAR_HEIGHT = 42;
 /** In a shorter window, such as a phone on its side, the keyboard leaves room for the field alone. */
 const HEIGHT_FOR_FOOTER = 500;
 
-export type KeyboardLayoutProps = PropsWithChildren<{ footer: ReactNode; contentStyle: StyleProp<ViewStyle> }>;
+export type KeyboardLayoutProps = PropsWithChildren<{
+  footer: ReactNode;
+  contentStyle: StyleProp<ViewStyle>;
+  /** For desktop. On a phone the key only closes the keyboard. */
+  onEnter: () => unknown;
+}>;
 
 /** Keeps the focused field and the footer above the keyboard. The toolbar gives decimal keypads their Next key. */
 export function KeyboardLayout({ footer, contentStyle, children }: KeyboardLayoutProps) {

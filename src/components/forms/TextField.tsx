@@ -1,7 +1,5 @@
-import { use } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { type Bound, Field } from './Field';
-import { SubmitOnEnter } from './Form';
 import { Input, type InputProps } from './Input';
 
 type TextFieldProps<Values extends FieldValues, Output> = Bound<Values, Output> & InputProps & { hint?: string };
@@ -17,7 +15,6 @@ export function TextField<Values extends FieldValues, Output>({
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
-  const submit = use(SubmitOnEnter);
 
   function change(text: string) {
     onChange(text);
@@ -26,14 +23,7 @@ export function TextField<Values extends FieldValues, Output>({
 
   return (
     <Field label={input.label} hint={hint} error={fieldState.error}>
-      <Input
-        {...input}
-        ref={ref}
-        value={value}
-        onChangeText={change}
-        onSubmitEditing={submit}
-        isInvalid={fieldState.invalid}
-      />
+      <Input {...input} ref={ref} value={value} onChangeText={change} isInvalid={fieldState.invalid} />
     </Field>
   );
 }

@@ -65,7 +65,6 @@ export function RecordsTab({ logbook }: { logbook: Logbook }) {
   return (
     <>
       <MonthList
-        hasTextInput
         items={found}
         idOf={(record) => record.id}
         dayOf={(record) => record.at}
