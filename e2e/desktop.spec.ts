@@ -58,3 +58,14 @@ test('opening another vehicle asks before dropping what was typed', async ({ pag
 
   await expect(page.getByRole('textbox', { name: 'Quantity' })).toHaveValue('9');
 });
+
+test('a long list still draws only the rows in view after an editor has covered it', async ({ page }) => {
+  await vehicleCard(page).click();
+
+  await tap(page, 'Add fill-up');
+  await enter(page, { Quantity: '9', Total: '77' });
+  await tap(page, 'Save fill-up');
+  await button(page, /\$77\.00/).waitFor();
+
+  expect(await button(page, / gal · \$/).count()).toBeLessThan(30);
+});

@@ -26,13 +26,20 @@ import { useReducedMotion } from '@/theme/useReducedMotion';
 import { LINKS } from './links';
 import { Panes } from './Panes';
 import type { Routes } from './routes';
+import { screenLayout } from './screenLayout';
 import { useDesktopKeys } from './useDesktopKeys';
 import { useReminderTaps } from './useReminderTaps';
 
 const Stack = createStackNavigator<Routes>();
 
-// Each screen draws its own header, so its title and actions come straight from its data.
-const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 }, title: 'Brimlog' };
+const SCREEN_OPTIONS = {
+  title: 'Brimlog',
+  cardStyle: { flex: 1 },
+  // Each screen draws its own header, so its title and actions come straight from its data.
+  headerShown: false,
+  // A browser gives a detached screen no size, and a list whose rows have no height draws all of them.
+  ...Platform.select({ web: { detachPreviousScreen: false } }),
+};
 
 /** Opening an editor for something else then adds a screen, instead of replacing one that holds typing. */
 function whatIsEdited({ params }: { params: object | undefined }): string {
@@ -63,6 +70,7 @@ export function ScreenStack() {
     <NavigationContainer ref={navigation} theme={theme} linking={LINKS} onReady={() => setIsReady(true)}>
       <Stack.Navigator
         screenOptions={{ ...SCREEN_OPTIONS, animation }}
+        screenLayout={screenLayout}
         layout={({ state, children }) => <Panes state={state}>{children}</Panes>}
       >
         {onboardingDone ? (

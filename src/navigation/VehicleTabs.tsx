@@ -1,6 +1,4 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +13,7 @@ import { RecordsTab } from '@/screens/records/RecordsTab';
 import { SPACE } from '@/theme/scale';
 import { themedStyles } from '@/theme/theme';
 import type { VehicleTabRoutes } from './routes';
+import { screenLayout } from './screenLayout';
 
 const Tabs = createBottomTabNavigator<VehicleTabRoutes>();
 
@@ -56,30 +55,20 @@ function TabBar({ state, navigation }: BottomTabBarProps) {
   );
 }
 
-/** On desktop the other tabs stay drawn underneath, where the Tab key would reach them. */
-function TabPage({ children }: PropsWithChildren) {
-  const styles = useStyles();
-  const isFocused = useIsFocused();
-  return (
-    <View inert={!isFocused} style={styles.page}>
-      <Page isAboveTabBar>{children}</Page>
-    </View>
-  );
-}
-
 export function VehicleTabs({ logbook }: { logbook: Logbook }) {
   return (
     <Tabs.Navigator
       backBehavior="none"
       screenOptions={{ headerShown: false, title: logbook.vehicle.name }}
+      screenLayout={screenLayout}
       tabBar={(props) => <TabBar {...props} />}
     >
       {TABS.map(({ name, Content }) => (
         <Tabs.Screen key={name} name={name}>
           {() => (
-            <TabPage>
+            <Page isAboveTabBar>
               <Content logbook={logbook} />
-            </TabPage>
+            </Page>
           )}
         </Tabs.Screen>
       ))}
@@ -88,7 +77,6 @@ export function VehicleTabs({ logbook }: { logbook: Logbook }) {
 }
 
 const useStyles = themedStyles((palette) => ({
-  page: { flex: 1 },
   bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.xs, paddingVertical: SPACE.sm },
 }));
