@@ -58,6 +58,7 @@ export function Button({
 
 const useStyles = themedStyles((palette) => ({
   button: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -6,7 +6,7 @@ import { useGarage } from './useGarage';
 import { useConfirmPaid, usePlan } from './usePlan';
 import { useSettings } from './useSettings';
 
-export function useStanding(): Standing {
+function useStanding(): Standing {
   return { garage: useGarage(), isPaid: usePlan().isPaid, editableVehicleId: useSettings().editableVehicleId };
 }
 

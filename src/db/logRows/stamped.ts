@@ -3,7 +3,7 @@ import type { StampedRow } from '@contract/rows';
 import type { Sql, SqlValue } from '../database';
 
 /** The rows that a query finds, as one JSON array of `StampedRow`s. */
-export async function readRowsJson(sql: Sql, query: string, parameters: SqlValue[] = []): Promise<string> {
+async function readRowsJson(sql: Sql, query: string, parameters: SqlValue[] = []): Promise<string> {
   const [result] = await sql.query<{ json: string }>(
     `SELECT json_group_array(json_object(
        'kind', kind, 'id', id, 'vehicleId', vehicle_id, 'updatedAt', updated_at,

@@ -5,7 +5,7 @@ import { Refusal } from '@/domain/log/refusal';
 import { type Settings, settingsSchema } from '@/domain/settings/settings';
 import { rowSchema, type StampedRow } from '@contract/rows';
 
-export const ARCHIVE_FORMAT = { format: 'brimlog-backup', version: 1 } as const;
+const ARCHIVE_FORMAT = { format: 'brimlog-backup', version: 1 } as const;
 
 const labelSchema = z.object({ format: z.literal(ARCHIVE_FORMAT.format), version: z.int() });
 
