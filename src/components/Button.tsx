@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+const BOXED_HEIGHT = 52;
 const LABEL_COLORS = { main: 'ink', outline: 'accentText', danger: 'bad', plain: 'accentText' } as const;
 
 interface ButtonProps {
@@ -68,8 +69,8 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS.button,
   },
   label: { flexShrink: 1, textAlign: 'center' },
-  main: { minHeight: 52, backgroundColor: palette.accent },
-  outline: { minHeight: 48, borderWidth: 1, borderColor: palette.outline },
-  danger: { minHeight: 48, borderWidth: 1, borderColor: palette.bad },
+  main: { minHeight: BOXED_HEIGHT, backgroundColor: palette.accent },
+  outline: { minHeight: BOXED_HEIGHT, borderWidth: 1, borderColor: palette.outline },
+  danger: { minHeight: BOXED_HEIGHT, borderWidth: 1, borderColor: palette.bad },
   plain: { paddingHorizontal: SPACE.md },
 }));

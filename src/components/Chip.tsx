@@ -3,17 +3,9 @@ import { ScrollView } from 'react-native';
 import { RADIUS, SPACE } from '@/theme/scale';
 import { themedStyles } from '@/theme/theme';
 import { AppText } from './AppText';
+import type { ChoiceProps } from './choice';
 import { Row } from './Stack';
 import { Touchable } from './Touchable';
-
-export interface Option<Value> {
-  value: Value;
-  label: string;
-}
-
-export function optionsOf<Value>(values: readonly Value[], labelOf: (value: Value) => string): Option<Value>[] {
-  return values.map((value) => ({ value, label: labelOf(value) }));
-}
 
 interface ChipProps {
   label: string;
@@ -53,15 +45,6 @@ export function ChipRow({ children }: PropsWithChildren) {
       {children}
     </ScrollView>
   );
-}
-
-export interface ChoiceProps<Value> {
-  label: string;
-  options: Option<Value>[];
-  value: Value;
-  onChange: (value: Value) => unknown;
-  /** Shown while the value is none of the options. */
-  placeholder?: string;
 }
 
 export function ChipChoice<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {

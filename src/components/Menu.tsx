@@ -4,7 +4,7 @@ import { SPACE } from '@/theme/scale';
 import { themedStyles } from '@/theme/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
-import type { ChoiceProps } from './Chip';
+import type { ChoiceProps } from './choice';
 import { Picker } from './forms/Picker';
 import { Icon } from './Icon';
 import { Column } from './Stack';

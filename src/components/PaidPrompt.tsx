@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import type { PaidFeature } from '@/domain/tier/entitlement';
 import { usePaidGate } from '@/hooks/useAccess';
-import { AppText } from './AppText';
 import { Badge } from './Badge';
 import { CardButton } from './Card';
 import { Icon } from './Icon';
-import { Column, Row } from './Stack';
+import { Row } from './Stack';
+import { TitleAndDetail } from './TitleAndDetail';
 
 interface PaidPromptProps {
   feature: PaidFeature;
@@ -21,14 +21,7 @@ export function PaidPrompt({ feature, title, detail }: PaidPromptProps) {
     <CardButton label={t('upgrade.locked', { title })} onPress={offerUpgrade}>
       <Row gap="md">
         <Icon name="lock" color="muted" />
-        <Column fill gap="xs">
-          <AppText preset="strong">{title}</AppText>
-          {detail && (
-            <AppText preset="detail" color="muted">
-              {detail}
-            </AppText>
-          )}
-        </Column>
+        <TitleAndDetail title={title} detail={detail} />
         <Badge label={t('upgrade.plus')} color="accentOnTint" />
       </Row>
     </CardButton>

@@ -10,7 +10,7 @@ export async function writeSafetyCopy(sql: Sql, archive: string): Promise<void> 
   await sql.query('INSERT OR REPLACE INTO safety_copy (id, archive) VALUES (1, ?)', [archive]);
 }
 
-export async function takeSafetyCopy(sql: Sql): Promise<string | null> {
+export async function removeSafetyCopy(sql: Sql): Promise<string | null> {
   const [copy] = await sql.query<{ archive: string }>('DELETE FROM safety_copy RETURNING archive');
   return copy?.archive ?? null;
 }

@@ -1,5 +1,5 @@
 import { moneyDecimals, priceDecimals, toMajorUnits } from '@/domain/money/money';
-import { dayOf, today } from '@/domain/time/calendar';
+import { dayOf, localClockTime, today } from '@/domain/time/calendar';
 import { economyIn, type EconomyUnit, fromMetric, toMetric } from '@/domain/units/units';
 import type { DistanceUnit, FillUpData, VehicleData, VolumeUnit } from '@contract/rows';
 import { DEVICE_REGION } from './region';
@@ -90,6 +90,10 @@ export function formatClockTime(clockTime: string): string {
   const day = dayOf(clockTime);
   const time = dates({ hour: 'numeric', minute: '2-digit' }).format(new Date(`${clockTime}:00Z`));
   return `${day === today() ? t('common.today') : formatDay(day)}, ${time}`;
+}
+
+export function formatMoment(moment: Date | number): string {
+  return formatClockTime(localClockTime(moment));
 }
 
 /** The details that are known, on one line. */

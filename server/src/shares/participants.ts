@@ -36,3 +36,7 @@ export async function invitationsTo(client: Queryable, email: string) {
   });
   return rows.map(({ ownerId, data, ...rest }) => ({ ownerId, invitation: { ...rest, vehicleName: data.name } }));
 }
+
+export async function openInvitation(client: Queryable, email: string, vehicleId: string) {
+  return (await invitationsTo(client, email)).find(({ invitation }) => invitation.vehicleId === vehicleId);
+}

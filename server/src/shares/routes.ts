@@ -11,7 +11,7 @@ import type { Mail } from '../mailer';
 import { transaction } from '../postgres';
 import { rateLimit } from '../rateLimit';
 import { lockVehicle } from '../sync/lock';
-import { invitationsTo, participantsOf } from './participants';
+import { openInvitation, participantsOf } from './participants';
 
 const INVITATION_LIFE = '7 days';
 
@@ -61,7 +61,7 @@ export function shareRoutes(parts: ServerParts): Router {
       );
     });
 
-    const open = (await invitationsTo(pool, email)).find(({ invitation }) => invitation.vehicleId === vehicleId);
+    const open = await openInvitation(pool, email, vehicleId);
     if (open) await mailer.send(invitationMail(email, open.invitation));
     response.sendStatus(204);
   });
@@ -70,9 +70,7 @@ export function shareRoutes(parts: ServerParts): Router {
     const vehicleId = idSchema.parse(request.params.id);
     const { account } = response.locals;
     const noInvitation = new HttpError(404, 'There is no open invitation.');
-    const open = (await invitationsTo(pool, account.email)).find(
-      ({ invitation }) => invitation.vehicleId === vehicleId,
-    );
+    const open = await openInvitation(pool, account.email, vehicleId);
     if (!open) throw noInvitation;
     requirePaid(await tierOf(parts, open.ownerId));
 

@@ -1,5 +1,6 @@
 import { type FieldValues, useController } from 'react-hook-form';
-import { ChipChoice, type Option } from '../Chip';
+import { ChipChoice } from '../Chip';
+import type { Option } from '../choice';
 import { type Bound, Field } from './Field';
 import { PickerInput } from './PickerInput';
 

@@ -4,7 +4,7 @@ import { FlatList, Keyboard, Platform, StyleSheet } from 'react-native';
 import { matching } from '@/domain/text/search';
 import { SPACE } from '@/theme/scale';
 import { AppText } from '../AppText';
-import type { ChoiceProps, Option } from '../Chip';
+import type { ChoiceProps, Option } from '../choice';
 import { Icon } from '../Icon';
 import { Sheet } from '../Sheet';
 import { Touchable } from '../Touchable';

@@ -1,5 +1,5 @@
 import { AppText } from '../AppText';
-import type { ChoiceProps } from '../Chip';
+import type { ChoiceProps } from '../choice';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { useInputStyles } from './inputStyles';

@@ -3,9 +3,8 @@ import { StyleSheet, Switch, View } from 'react-native';
 import type { Palette } from '@/theme/palette';
 import { SPACE } from '@/theme/scale';
 import { useTheme } from '@/theme/theme';
-import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { Column } from '../Stack';
+import { TitleAndDetail } from '../TitleAndDetail';
 import { Touchable } from '../Touchable';
 import type { Bound } from './Field';
 
@@ -36,14 +35,7 @@ export function SwitchRow({ label, detail, detailColor = 'muted', isOn, onChange
       onPress={() => onChange(!isOn)}
       style={styles.row}
     >
-      <Column fill gap="xs">
-        <AppText preset="strong">{label}</AppText>
-        {detail && (
-          <AppText preset="detail" color={detailColor}>
-            {detail}
-          </AppText>
-        )}
-      </Column>
+      <TitleAndDetail title={label} detail={detail} detailColor={detailColor} />
       <View aria-hidden {...inert} style={styles.picture}>
         <Switch
           value={isOn}

@@ -2,7 +2,7 @@ import { CURRENCIES } from '@/domain/money/money';
 import { ECONOMY_UNITS } from '@/domain/units/units';
 import { t } from '@/i18n';
 import { DISTANCE_UNITS, GRADES, VOLUME_UNITS } from '@contract/rows';
-import { optionsOf } from '../Chip';
+import { optionsOf } from '../choice';
 
 export const DISTANCE_OPTIONS = optionsOf(DISTANCE_UNITS, (unit) => t(`units.names.${unit}`));
 export const VOLUME_OPTIONS = optionsOf(VOLUME_UNITS, (unit) => t(`units.names.${unit}`));

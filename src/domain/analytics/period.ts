@@ -1,6 +1,5 @@
 import type { FuelEntry } from '@/domain/economy/fuelHistory';
-import { hasPosition, type Position } from '@/domain/geo/position';
-import type { FillUp, VehicleRecord } from '@/domain/log/entities';
+import type { VehicleRecord } from '@/domain/log/entities';
 import type { Logbook } from '@/domain/log/logbook';
 import { addToDay, daysBetween, monthOf } from '@/domain/time/calendar';
 
@@ -54,14 +53,4 @@ export function periodsFor(
   const months = choice === 'months3' ? 3 : 12;
   const period = { from: addToDay(`${monthOf(today)}-01`, 1 - months, 'month'), to: today };
   return { period, before: shiftedBack(period, months, 'month') };
-}
-
-export type PlacedFillUp = FillUp & Position;
-
-/** Newest first within each vehicle. */
-export function placedFillUpsIn(logbooks: Logbook[], period: Period): PlacedFillUp[] {
-  return logbooks
-    .flatMap((logbook) => entriesIn(logbook, period).reverse())
-    .map(({ fillUp }) => fillUp)
-    .filter(hasPosition);
 }

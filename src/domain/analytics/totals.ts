@@ -1,5 +1,5 @@
 import { fuelSpend } from '@/domain/economy/fuelHistory';
-import { distanceKm, trustedReadings } from '@/domain/economy/odometer';
+import { drivenKm, trustedReadings } from '@/domain/economy/odometer';
 import { groupedBy } from '@/domain/log/groups';
 import { type Logbook, recordSpend } from '@/domain/log/logbook';
 import { sumOf } from '@/domain/numbers/arithmetic';
@@ -25,7 +25,7 @@ export function totalsIn(logbooks: Logbook[], period: Period): Totals {
     recordCost: sumOf(logbooks, (logbook) => recordSpend(recordsIn(logbook, period))),
     liters: sumOf(entries, ({ fillUp }) => fillUp.liters),
     distanceKm: sumOf(logbooks, (logbook) =>
-      distanceKm(trustedReadings(logbook).filter(({ day }) => isWithin(day, period))),
+      drivenKm(trustedReadings(logbook).filter(({ day }) => isWithin(day, period))),
     ),
   };
 }

@@ -31,7 +31,7 @@ function unsteadiness(values: number[]): number {
 }
 
 /** Null for a column of economy figures. */
-export function distanceField(sample: number[]): 'odometer' | 'trip' | null {
+export function distanceFieldOf(sample: number[]): 'odometer' | 'trip' | null {
   const values = positive(sample);
   const ratios = ratiosToPrevious(values);
   const rising = ratios.filter((ratio) => ratio > 1).length / ratios.length;
@@ -59,7 +59,7 @@ export function multipliesOut(prices: number[], quantities: number[], totals: nu
   return [1, 100].some((scale) => Math.abs(times / scale - 1) < 0.01);
 }
 
-/** Stricter than `distanceField`, for a column whose header says nothing: it must climb a tankful at a time. */
+/** Stricter than `distanceFieldOf`, for a column whose header says nothing: it must climb a tankful at a time. */
 export function climbsLikeOdometer(sample: number[]): boolean {
   const values = positive(sample);
   const steps = values.slice(1).map((value, index) => value - (values[index] ?? 0));

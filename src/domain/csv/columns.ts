@@ -2,7 +2,7 @@ import { median } from '@/domain/numbers/arithmetic';
 import { meaningOf } from '@/domain/text/phrases';
 import {
   climbsLikeOdometer,
-  distanceField,
+  distanceFieldOf,
   isInCents,
   moneyFieldOf,
   multipliesOut,
@@ -47,7 +47,7 @@ function byValues(vague: VagueField, table: Table, column: number, columns: Colu
   const hasNumbers = values.some(Boolean);
   if (vague === 'someFuel') return hasNumbers && !columns.includes('quantity') ? 'quantity' : 'grade';
   if (!hasNumbers) return null;
-  if (vague === 'someDistance') return distanceField(sampleNumbers(table, column, markInLargeNumber));
+  if (vague === 'someDistance') return distanceFieldOf(sampleNumbers(table, column, markInLargeNumber));
   if (columns.includes('total')) return vague === 'someAmount' ? 'quantity' : 'price';
   if (columns.includes('price') || columns.includes('priceInCents')) return 'total';
 

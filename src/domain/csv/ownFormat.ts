@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { fillUpsOf } from '@/domain/economy/fuelHistory';
 import { joinTags } from '@/domain/fillUps/tags';
 import { moneyText } from '@/domain/forms/fields';
 import type { FillUp, Vehicle, VehicleRecord } from '@/domain/log/entities';
@@ -115,8 +116,7 @@ function csvOf<Item>(columns: OwnColumn<Item>[], logbooks: Logbook[], itemsOf: (
 }
 
 export const CSV_EXPORTS = {
-  fillUps: (logbooks: Logbook[]) =>
-    csvOf(FILL_UP_COLUMNS, logbooks, ({ history }) => history.entries.map(({ fillUp }) => fillUp)),
+  fillUps: (logbooks: Logbook[]) => csvOf(FILL_UP_COLUMNS, logbooks, ({ history }) => fillUpsOf(history)),
   records: (logbooks: Logbook[]) => csvOf(RECORD_COLUMNS, logbooks, ({ records }) => records),
   vehicles: (logbooks: Logbook[]) => csvOf(VEHICLE_COLUMNS, logbooks, ({ vehicle }) => [vehicle]),
 };

@@ -3,7 +3,7 @@ import { Refusal } from '@/domain/log/refusal';
 import { sumOf } from '@/domain/numbers/arithmetic';
 import type { Settings } from '@/domain/settings/settings';
 import { meaningOf, type Phrases } from '@/domain/text/phrases';
-import type { DateOrder } from '@/domain/time/writtenDate';
+import { type DateOrder, usualDateOrder } from '@/domain/time/writtenDate';
 import { LIMITS } from '@contract/limits';
 import type { DistanceUnit, VolumeUnit } from '@contract/rows';
 import { suggestColumns } from './columns';
@@ -127,7 +127,7 @@ export function openSheet({ name, bytes, choices }: CsvFile, settings: Settings)
   });
   if (sumOf(tables, ({ lines }) => lines.length) > LIMITS.csvRows) throw new Refusal('tooManyRows');
 
-  const dates = dateConventionOf(tables, layout, settings.volumeUnit === 'gal' ? 'mdy' : 'dmy');
+  const dates = dateConventionOf(tables, layout, usualDateOrder(settings.volumeUnit));
   const questions = questionsAbout(tables);
   if (dates.ambiguous && !choices.dateOrder) questions.push({ about: 'dateOrder', example: dates.ambiguous });
 

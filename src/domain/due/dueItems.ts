@@ -1,4 +1,4 @@
-import { distanceKm, type TrustedReading, trustedReadings } from '@/domain/economy/odometer';
+import { drivenKm, type TrustedReading, trustedReadings } from '@/domain/economy/odometer';
 import type { Vehicle, VehicleRecord } from '@/domain/log/entities';
 import type { Logbook } from '@/domain/log/logbook';
 import { compareText } from '@/domain/text/compare';
@@ -39,7 +39,7 @@ function forecastDay(targetKm: number, recent: TrustedReading[]): string | null 
   const last = rest.at(-1);
   if (!first || !last || last.day <= first.day) return null;
 
-  const kmPerDay = distanceKm(rest) / daysBetween(first.day, last.day);
+  const kmPerDay = drivenKm(rest) / daysBetween(first.day, last.day);
   const days = Math.max(0, Math.ceil((targetKm - last.km) / kmPerDay));
   return days <= FURTHEST_FORECAST_DAYS ? addToDay(last.day, days, 'day') : null;
 }

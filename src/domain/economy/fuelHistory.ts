@@ -92,8 +92,12 @@ export function fuelHistory(fillUps: FillUp[]): FuelHistory {
   return { entries, stepLimitKm: limitKm };
 }
 
-export function fillUpsExcept({ entries }: FuelHistory, id: string): FillUp[] {
-  return entries.map((entry) => entry.fillUp).filter((fillUp) => fillUp.id !== id);
+export function fillUpsOf({ entries }: FuelHistory): FillUp[] {
+  return entries.map((entry) => entry.fillUp);
+}
+
+export function fillUpsExcept(history: FuelHistory, id: string): FillUp[] {
+  return fillUpsOf(history).filter((fillUp) => fillUp.id !== id);
 }
 
 /** The history with one fill-up added, or put in place of its older self. */

@@ -49,6 +49,6 @@ export function lastOdometerKm(logbook: Logbook): number | null {
   return trustedReadings(logbook).at(-1)?.km ?? logbook.vehicle.startOdometerKm;
 }
 
-export function distanceKm(readings: TrustedReading[]): number {
+export function drivenKm(readings: TrustedReading[]): number {
   return sumOf(readings, (reading) => reading.stepKm);
 }

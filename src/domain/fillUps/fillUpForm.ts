@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  dateField,
   type FieldProblem,
   isQuantityInRange,
   measureText,
@@ -43,7 +44,7 @@ export function fillUpFormSchema(vehicle: Vehicle, original: FillUp | undefined)
     })
     .extend({
       ...amountFields(vehicle.currency).shape,
-      clockTime: z.string().min(1, problem('dateMissing')),
+      clockTime: dateField,
       odometer: odometerField(vehicle.distanceUnit, original?.odometerKm ?? null),
       stationName: shortTextField,
       tags: tagsField,

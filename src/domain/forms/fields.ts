@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { moneyDecimals, toMajorUnits, toMinorUnits } from '@/domain/money/money';
 import { roundTo } from '@/domain/numbers/arithmetic';
 import { parseTypedNumber } from '@/domain/numbers/typedNumber';
+import { hasLikelyYear } from '@/domain/time/calendar';
 import { fromMetric, toMetric, type Unit, unitDecimals } from '@/domain/units/units';
 import { LIMITS } from '@contract/limits';
 import type { DistanceUnit } from '@contract/rows';
@@ -45,7 +46,10 @@ function textField(maxLength: number, tooLong: FieldProblem) {
 
 export const shortTextField = textField(LIMITS.shortText, 'textTooLong');
 export const notesField = textField(LIMITS.notes, 'notesTooLong');
-export const optionalDayField = z.string().transform((day) => day || null);
+
+const dateText = z.string().refine((date) => date === '' || hasLikelyYear(date), problem('notAYear'));
+export const dateField = dateText.min(1, problem('dateMissing'));
+export const optionalDayField = dateText.transform((day) => day || null);
 
 export const emailField = z
   .string()

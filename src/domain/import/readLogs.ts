@@ -17,15 +17,12 @@ import { isQuantityInRange } from '@/domain/forms/fields';
 import { toMinorUnits } from '@/domain/money/money';
 import { completePurchase, type FuelPurchase } from '@/domain/money/purchase';
 import { meaningOf } from '@/domain/text/phrases';
-import { localTimestamp } from '@/domain/time/calendar';
+import { localTimestamp, MIDDAY } from '@/domain/time/calendar';
 import { readOffset, readTime } from '@/domain/time/writtenDate';
 import { toMetric } from '@/domain/units/units';
 import { LIMITS } from '@contract/limits';
 import type { DistanceUnit, FillUpData, RecordData, RecordType, VehicleData } from '@contract/rows';
 import type { CellReader } from './cells';
-
-/** A row with a date alone is put at midday, where no change of clocks moves it to another day. */
-const MIDDAY = '12:00:00';
 
 export function statedDistanceUnit({ sheet, text }: CellReader): DistanceUnit | null {
   return sheet.choices.distanceUnit ?? meaningOf(text('distanceUnit'), DISTANCE_WORDS) ?? sheet.distanceUnit;
@@ -63,7 +60,8 @@ export function readTimestamp(row: CellReader): string | null {
   const day = readDate(row);
   const clock = readTime(row.text('time')) ?? readTime(row.text('date'));
   const offset = readOffset(row.text('offset')) ?? clock?.offset;
-  const clockTime = `${day}T${clock?.time ?? MIDDAY}`;
+  const time = clock?.time ?? `${MIDDAY}:00`;
+  const clockTime = `${day}T${time}`;
   return day && (offset ? clockTime + offset : localTimestamp(clockTime));
 }
 

@@ -1,7 +1,8 @@
 import Big from 'big.js';
+import { unitDecimals } from '@/domain/units/units';
 import { priceDecimals, toMajorUnits, toMinorUnits } from './money';
 
-const QUANTITY_DECIMALS = 3;
+const QUANTITY_DECIMALS = unitDecimals('L');
 const MISMATCH_SHARE = 0.01;
 
 /** The three figures on a pump. The total is in minor units and the price in major ones. */

@@ -3,7 +3,7 @@ import { commonest } from '@/domain/log/groups';
 import { roundTo } from '@/domain/numbers/arithmetic';
 import { meaningOf } from '@/domain/text/phrases';
 import { fold } from '@/domain/text/search';
-import { type DateOrder, readDay, readTime } from '@/domain/time/writtenDate';
+import { type DateOrder, readDay, readTime, usualDateOrder } from '@/domain/time/writtenDate';
 import type { Grade, VolumeUnit } from '@contract/rows';
 import { type Figures, figuresIn } from './figures';
 import { rowsOf, type TextLine } from './rows';
@@ -142,7 +142,7 @@ export function readReceipt(lines: TextLine[]): ScanFields {
   const { quantity, pricePerUnit, totalCost } = figuresIn(rows, isAboutFuel);
 
   return {
-    ...whenIn(rows, unit === 'gal' ? 'mdy' : 'dmy'),
+    ...whenIn(rows, usualDateOrder(unit)),
     quantity: asGuess(quantity),
     unit: unit ? { value: unit, confidence: 0.8 } : undefined,
     pricePerUnit: asGuess(pricePerUnit),

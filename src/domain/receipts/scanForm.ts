@@ -1,5 +1,5 @@
 import type { FillUpFormValues } from '@/domain/fillUps/fillUpForm';
-import { dayOf, today } from '@/domain/time/calendar';
+import { dayOf, MIDDAY, today } from '@/domain/time/calendar';
 import type { VolumeUnit } from '@contract/rows';
 import type { ScanFields } from './readReceipt';
 
@@ -25,7 +25,7 @@ export function scannedIntoEditor(scan: ScanFormValues): Partial<FillUpFormValue
   // The three go together: one left over from earlier typing would not fit the other two.
   if (quantity || pricePerUnit || totalCost)
     Object.assign(values, { quantity, pricePerUnit, totalCost, quantityUnit: scan.unit });
-  if (date && date !== today()) values.clockTime = date === dayOf(date) ? `${date}T12:00` : date;
+  if (date && date !== today()) values.clockTime = date === dayOf(date) ? `${date}T${MIDDAY}` : date;
   if (grade) values.grade = grade;
   if (station) values.stationName = station;
   return values;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  dateField,
   measureText,
   moneyField,
   moneyText,
@@ -56,7 +57,7 @@ export function recordFormSchema({ distanceUnit, currency }: Vehicle, original: 
   return z
     .object({
       type: recordSchema.shape.type,
-      at: z.string().min(1, problem('dateMissing')),
+      at: dateField,
       odometer: odometerField(distanceUnit, original.odometerKm),
       cost: moneyField(currency).transform((cost) => cost ?? 0),
       vendor: shortTextField,

@@ -1,3 +1,4 @@
+import { fillUpsOf } from '@/domain/economy/fuelHistory';
 import { hasPosition, KM_PER_DEGREE, nearbyDistanceKm, type Position } from '@/domain/geo/position';
 import { groupedBy } from '@/domain/log/groups';
 import type { Logbook } from '@/domain/log/logbook';
@@ -67,7 +68,7 @@ export function nearest(stations: Station[], here: Position): NearbyStation[] {
 
 /** The named places at which the driver has filled up, the latest of each vehicle first. */
 export function ownStations(logbooks: Logbook[]): Station[] {
-  const fillUps = logbooks.flatMap(({ history }) => history.entries.map(({ fillUp }) => fillUp).reverse());
+  const fillUps = logbooks.flatMap(({ history }) => fillUpsOf(history).reverse());
   return fillUps
     .filter(hasPosition)
     .flatMap(({ stationName, lat, lng }) => (stationName ? { name: stationName, lat, lng } : []));

@@ -1,9 +1,13 @@
 import dayjs from 'dayjs';
+import { LIMITS } from '@contract/limits';
 
 // Days ("2026-01-31"), months ("2026-01") and clock times ("2026-01-31T21:30") are text with no time zone, so they
 // sort and compare as text and read the same everywhere. Only a timestamp carries an offset.
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** A fill-up with a date alone is put here, where no change of clocks moves it to another day. */
+export const MIDDAY = '12:00';
 
 export function dayOf(timestamp: string): string {
   return timestamp.slice(0, 10);
@@ -15,6 +19,12 @@ export function monthOf(day: string): string {
 
 export function clockTimeOf(timestamp: string): string {
   return timestamp.slice(0, 16);
+}
+
+/** A browser takes "26" as the year 0026, which would be thousands of months to chart. */
+export function hasLikelyYear(day: string): boolean {
+  const year = parseInt(day, 10);
+  return year >= LIMITS.firstYear && year <= LIMITS.lastYear;
 }
 
 /** What this device's clock shows at a moment. */

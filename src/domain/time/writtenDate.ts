@@ -1,6 +1,6 @@
 import { fold } from '@/domain/text/search';
-import { LIMITS } from '@contract/limits';
-import { addToDay } from './calendar';
+import type { VolumeUnit } from '@contract/rows';
+import { addToDay, hasLikelyYear } from './calendar';
 
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -35,9 +35,8 @@ function realDay(yearText = '', month: string | number = '', day = ''): string |
   const year = yearText.length === 2 ? short + (short <= LAST_SHORT_YEAR ? 2000 : 1900) : short;
   const date = new Date(Date.UTC(year, Number(month) - 1, Number(day)));
   const exists = date.getUTCMonth() === Number(month) - 1 && date.getUTCDate() === Number(day);
-  return exists && year >= LIMITS.firstYear && year <= LIMITS.lastYear
-    ? `${year}-${twoDigits(Number(month))}-${twoDigits(Number(day))}`
-    : null;
+  const text = `${year}-${twoDigits(Number(month))}-${twoDigits(Number(day))}`;
+  return exists && hasLikelyYear(text) ? text : null;
 }
 
 function fromOneNumber(digits: string): string | null {
@@ -46,6 +45,11 @@ function fromOneNumber(digits: string): string | null {
 }
 
 /** Reads a day however it is spelt. `order` decides only what the text itself leaves open. */
+/** Where fuel is sold in US gallons, the month comes first. */
+export function usualDateOrder(volumeUnit: VolumeUnit | null | undefined): DateOrder {
+  return volumeUnit === 'gal' ? 'mdy' : 'dmy';
+}
+
 export function readDay(text: string, order: DateOrder): string | null {
   const date = fold(text).replace(TIME, ' ');
   const numbers = date.match(/\d+/g) ?? [];

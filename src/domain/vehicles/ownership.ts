@@ -1,5 +1,5 @@
 import { fuelSpend } from '@/domain/economy/fuelHistory';
-import { distanceKm, trustedReadings } from '@/domain/economy/odometer';
+import { drivenKm, trustedReadings } from '@/domain/economy/odometer';
 import { type Logbook, recordSpend } from '@/domain/log/logbook';
 import { monthsBetween } from '@/domain/time/calendar';
 
@@ -18,7 +18,7 @@ export function ownershipOf(logbook: Logbook, today: string): Ownership {
   const recordCost = recordSpend(logbook.records);
   return {
     monthsOwned: boughtOn ? Math.max(0, Math.floor(monthsBetween(boughtOn, soldOn ?? today))) : null,
-    distanceKm: distanceKm(trustedReadings(logbook)) || null,
+    distanceKm: drivenKm(trustedReadings(logbook)) || null,
     fuelCost,
     recordCost,
     totalCost: (boughtPrice ?? 0) + fuelCost + recordCost - (soldPrice ?? 0),

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BarList } from '@/components/charts/BarList';
-import { ChipChoice, optionsOf } from '@/components/Chip';
+import { ChipChoice } from '@/components/Chip';
+import { optionsOf } from '@/components/choice';
 import { Section } from '@/components/Section';
 import { entriesIn } from '@/domain/analytics/period';
 import { costPerKm, runningCost, totalsIn } from '@/domain/analytics/totals';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlatList, StyleSheet } from 'react-native';
-import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Sheet } from '@/components/Sheet';
-import { Column, Row } from '@/components/Stack';
+import { Row } from '@/components/Stack';
+import { TitleAndDetail } from '@/components/TitleAndDetail';
 import { Touchable } from '@/components/Touchable';
 import type { FillUp } from '@/domain/log/entities';
 import { SPACE } from '@/theme/scale';
@@ -18,12 +18,7 @@ export function LinkRow({ title, detail, onPress }: { title: string; detail: str
   return (
     <Touchable label={`${title}. ${detail}`} onPress={onPress}>
       <Row>
-        <Column fill gap="xs">
-          <AppText preset="strong">{title}</AppText>
-          <AppText preset="detail" color="muted">
-            {detail}
-          </AppText>
-        </Column>
+        <TitleAndDetail title={title} detail={detail} />
         <Icon name="chevron-right" size={12} color="muted" />
       </Row>
     </Touchable>

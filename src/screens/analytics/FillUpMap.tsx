@@ -1,7 +1,7 @@
 import { type ComponentType, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ClusterMapProps } from '@/components/map/ClusterPin';
-import type { PlacedFillUp } from '@/domain/analytics/period';
+import type { PlacedFillUp } from '@/domain/analytics/places';
 import { cameraFor, CLOSEST_ZOOM, clustersAt, isInSight } from '@/domain/geo/clusters';
 
 interface FillUpMapProps {

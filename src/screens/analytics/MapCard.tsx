@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Section } from '@/components/Section';
-import { placedFillUpsIn } from '@/domain/analytics/period';
+import { placedFillUpsIn } from '@/domain/analytics/places';
 import type { Scope } from './scope';
 
 export function MapCard({ logbooks, period }: Scope) {

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryResult } from '@/components/QueryResult';
-import { type Period, type PlacedFillUp, placedFillUpsIn } from '@/domain/analytics/period';
+import type { Period } from '@/domain/analytics/period';
+import { type PlacedFillUp, placedFillUpsIn } from '@/domain/analytics/places';
 import type { FillUp } from '@/domain/log/entities';
 import type { Logbook } from '@/domain/log/logbook';
 import { dayOf } from '@/domain/time/calendar';

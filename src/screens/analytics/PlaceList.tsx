@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
-import type { PlacedFillUp } from '@/domain/analytics/period';
+import type { PlacedFillUp } from '@/domain/analytics/places';
 import { CLOSEST_ZOOM, type Cluster, clustersAt } from '@/domain/geo/clusters';
 import { commonest } from '@/domain/log/groups';
 import { centered, SPACE } from '@/theme/scale';

@@ -2,7 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
-import { ChipChoice, optionsOf } from '@/components/Chip';
+import { ChipChoice } from '@/components/Chip';
+import { optionsOf } from '@/components/choice';
 import { EmptyState } from '@/components/EmptyState';
 import { DateInput } from '@/components/forms/DateInput';
 import { Field } from '@/components/forms/Field';
@@ -12,8 +13,7 @@ import { PageScroll } from '@/components/Page';
 import { type Period, PERIOD_CHOICES, type PeriodChoice, periodsFor } from '@/domain/analytics/period';
 import { byCurrency } from '@/domain/analytics/totals';
 import { isEmpty, type Logbook } from '@/domain/log/logbook';
-import { addToDay, today } from '@/domain/time/calendar';
-import { LIMITS } from '@contract/limits';
+import { addToDay, hasLikelyYear, today } from '@/domain/time/calendar';
 import { ReportCards } from './ReportCards';
 
 interface ReportProps {
@@ -34,8 +34,7 @@ const PeriodReport = memo(function PeriodReport({ logbooks, compares = false }: 
   const currencies = [...groups.keys()];
   const [currency = ''] = groups.has(chosenCurrency) ? [chosenCurrency] : currencies;
   const inCurrency = groups.get(currency) ?? [];
-  // A year that is still being typed reads as 0002, which would be thousands of months to draw.
-  const isRange = choice !== 'custom' || (custom.from >= String(LIMITS.firstYear) && custom.from <= custom.to);
+  const isRange = choice !== 'custom' || ([custom.from, custom.to].every(hasLikelyYear) && custom.from <= custom.to);
 
   return (
     <PageScroll width="list">

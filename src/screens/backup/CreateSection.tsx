@@ -3,10 +3,9 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Figure } from '@/components/Figure';
 import { Section } from '@/components/Section';
-import { localClockTime } from '@/domain/time/calendar';
 import { useSession } from '@/hooks/useAccount';
 import { useCreateBackup } from '@/hooks/useBackup';
-import { formatClockTime } from '@/i18n/format';
+import { formatMoment } from '@/i18n/format';
 import { askToConfirm } from '@/store/dialog';
 import { useFlags } from '@/store/flags';
 import { showToast } from '@/store/toast';
@@ -33,10 +32,7 @@ export function CreateSection() {
   return (
     <Section title={t('backup.title')}>
       <AppText color="muted">{t('backup.detail')}</AppText>
-      <Figure
-        label={t('backup.last')}
-        value={lastBackupAt ? formatClockTime(localClockTime(lastBackupAt)) : t('backup.never')}
-      />
+      <Figure label={t('backup.last')} value={lastBackupAt ? formatMoment(lastBackupAt) : t('backup.never')} />
       <Button
         icon="file-download"
         label={t('backup.create')}

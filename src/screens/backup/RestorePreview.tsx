@@ -6,10 +6,9 @@ import { Form } from '@/components/forms/Form';
 import { Point } from '@/components/Point';
 import { Section } from '@/components/Section';
 import { type Archive, archiveContents } from '@/domain/backup/archive';
-import { localClockTime } from '@/domain/time/calendar';
 import { useSession } from '@/hooks/useAccount';
 import { useRestore } from '@/hooks/useBackup';
-import { formatClockTime, joinDetails } from '@/i18n/format';
+import { formatMoment, joinDetails } from '@/i18n/format';
 import { askToConfirm } from '@/store/dialog';
 import { showToast } from '@/store/toast';
 
@@ -34,7 +33,7 @@ export function RestorePreview({ archive, onClose }: { archive: Archive; onClose
 
   return (
     <Form submitLabel={t('backup.restore')} progress={progress} onSubmit={confirmRestore}>
-      <Section title={t('backup.madeOn', { when: formatClockTime(localClockTime(new Date(archive.createdAt))) })}>
+      <Section title={t('backup.madeOn', { when: formatMoment(new Date(archive.createdAt)) })}>
         {vehicles.map(({ id, name, fillUps, records }) => (
           <Point
             key={id}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
+import { fillUpsOf } from '@/domain/economy/fuelHistory';
 import { usePaidGate } from '@/hooks/useAccess';
 import { usePlan } from '@/hooks/usePlan';
 import type { ScreenProps } from '@/navigation/routes';
@@ -29,7 +30,7 @@ export function FillUpEditorScreen({ navigation, route }: ScreenProps<'FillUpEdi
         {(logbook) => (
           <OpenedLog
             vehicle={logbook.vehicle}
-            logs={logbook.history.entries.map((entry) => entry.fillUp)}
+            logs={fillUpsOf(logbook.history)}
             id={fillUpId}
             renderForm={(original) => <FillUpForm logbook={logbook} original={original} />}
             renderDetails={(fillUp) => <FillUpDetails vehicle={logbook.vehicle} fillUp={fillUp} />}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { type Option, optionsOf } from '@/components/Chip';
+import { type Option, optionsOf } from '@/components/choice';
 import { Field } from '@/components/forms/Field';
 import { PickerInput } from '@/components/forms/PickerInput';
 import { MenuRow } from '@/components/Menu';

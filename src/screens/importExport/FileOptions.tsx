@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { optionsOf } from '@/components/Chip';
+import { optionsOf } from '@/components/choice';
 import { DISTANCE_OPTIONS, VOLUME_OPTIONS } from '@/components/forms/options';
 import { Menu, MenuChoice } from '@/components/Menu';
 import { Notice } from '@/components/Notice';

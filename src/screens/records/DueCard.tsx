@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
-import { Column } from '@/components/Stack';
+import { TitleAndDetail } from '@/components/TitleAndDetail';
 import type { DueItem } from '@/domain/due/dueItems';
 import { describeDue } from '@/i18n/dueText';
 import { SPACE } from '@/theme/scale';
@@ -29,14 +28,7 @@ export function DueCard({ item, canSettle }: { item: DueItem; canSettle: boolean
   return (
     <Card style={styles.card}>
       <Icon {...LOOKS[item.urgency]} />
-      <Column fill gap="xs" accessible>
-        <AppText preset="strong">{headline}</AppText>
-        {detail !== '' && (
-          <AppText preset="detail" color="muted">
-            {detail}
-          </AppText>
-        )}
-      </Column>
+      <TitleAndDetail title={headline} detail={detail} />
       {canSettle && <Button preset="plain" label={t(record.expiresOn ? 'due.renew' : 'due.logIt')} onPress={settle} />}
     </Card>
   );

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { optionsOf } from '@/components/Chip';
+import { optionsOf } from '@/components/choice';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { DateField } from '@/components/forms/DateField';
 import { FieldRow } from '@/components/forms/FieldRow';

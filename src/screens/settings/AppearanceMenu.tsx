@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { optionsOf } from '@/components/Chip';
+import { optionsOf } from '@/components/choice';
 import { Menu, MenuChoice, MenuRow } from '@/components/Menu';
 import { ACCENTS, THEMES } from '@/domain/settings/settings';
 import { usePaidGate } from '@/hooks/useAccess';

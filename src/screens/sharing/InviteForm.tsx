@@ -3,7 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { AppText } from '@/components/AppText';
-import { optionsOf } from '@/components/Chip';
+import { optionsOf } from '@/components/choice';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { Form } from '@/components/forms/Form';
 import { TextField } from '@/components/forms/TextField';

@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { PageScroll } from '@/components/Page';
 import { PaidPrompt } from '@/components/PaidPrompt';
+import { fillUpsOf } from '@/domain/economy/fuelHistory';
 import type { Vehicle } from '@/domain/log/entities';
 import type { Logbook } from '@/domain/log/logbook';
 import { useSession } from '@/hooks/useAccount';
@@ -49,7 +50,7 @@ function MemberSharing({ logbook: { vehicle, history, records } }: { logbook: Lo
   const hasEnded = vehicle.role === 'removed';
 
   async function confirmLeave() {
-    const count = [...history.entries.map(({ fillUp }) => fillUp), ...records].filter(({ pending }) => pending).length;
+    const count = [...fillUpsOf(history), ...records].filter(({ pending }) => pending).length;
     const confirmed = await askToConfirm({
       title: t('sharing.leaveTitle', { name: vehicle.name }),
       message: t('sharing.leaveDetail', { unsent: t('sync.unsentLost', { count }) }),

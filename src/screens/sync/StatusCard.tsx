@@ -5,11 +5,10 @@ import { Card } from '@/components/Card';
 import { SwitchRow } from '@/components/forms/SwitchField';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
-import { localClockTime } from '@/domain/time/calendar';
 import { useSession, useSwitchSync } from '@/hooks/useAccount';
 import { useApp } from '@/hooks/useApp';
 import { describeFailure } from '@/i18n/failures';
-import { formatClockTime, joinDetails } from '@/i18n/format';
+import { formatMoment, joinDetails } from '@/i18n/format';
 import { useFlags } from '@/store/flags';
 import { useSyncStatus } from '@/store/syncStatus';
 
@@ -29,9 +28,7 @@ export function StatusLine() {
     <Row gap="md" accessible role="status" aria-live="polite">
       <Icon {...LOOKS[status.state]} />
       <Column fill gap="xs">
-        <AppText>
-          {joinDetails(t(`sync.states.${status.state}`), 'at' in status && formatClockTime(localClockTime(status.at)))}
-        </AppText>
+        <AppText>{joinDetails(t(`sync.states.${status.state}`), 'at' in status && formatMoment(status.at))}</AppText>
         {status.state === 'error' && (
           <AppText preset="detail" color="muted">
             {describeFailure(status.error)}
@@ -39,7 +36,7 @@ export function StatusLine() {
         )}
         {isBehind && lastSyncAt !== null && (
           <AppText preset="detail" color="muted">
-            {t('sync.lastSynced', { time: formatClockTime(localClockTime(lastSyncAt)) })}
+            {t('sync.lastSynced', { time: formatMoment(lastSyncAt) })}
           </AppText>
         )}
       </Column>

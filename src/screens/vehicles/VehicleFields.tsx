@@ -1,6 +1,6 @@
 import { type Control, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { optionsOf } from '@/components/Chip';
+import { optionsOf } from '@/components/choice';
 import { Disclosure } from '@/components/Disclosure';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { DateField } from '@/components/forms/DateField';

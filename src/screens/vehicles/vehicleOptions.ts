@@ -1,4 +1,4 @@
-import type { Option } from '@/components/Chip';
+import type { Option } from '@/components/choice';
 import type { Vehicle } from '@/domain/log/entities';
 
 export function vehicleOptions(vehicles: Vehicle[]): Option<string>[] {

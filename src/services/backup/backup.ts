@@ -2,7 +2,7 @@ import { readAccount } from '@/db/account';
 import type { Sql } from '@/db/database';
 import { eraseAllRows } from '@/db/logRows/erase';
 import { insertArchivedRows, readOwnedRowsJson } from '@/db/logRows/stamped';
-import { takeSafetyCopy, writeSafetyCopy } from '@/db/safetyCopy';
+import { removeSafetyCopy, writeSafetyCopy } from '@/db/safetyCopy';
 import { writeSettings } from '@/db/settings';
 import { type Archive, archiveText, readArchive } from '@/domain/backup/archive';
 import type { OnProgress } from '@/domain/log/batches';
@@ -34,6 +34,6 @@ export async function restoreBackup(
 }
 
 export async function undoRestore(sql: Sql): Promise<void> {
-  const copy = await takeSafetyCopy(sql);
+  const copy = await removeSafetyCopy(sql);
   if (copy) await replaceLog(sql, readArchive(copy));
 }

@@ -3,7 +3,7 @@ import { forgetAccount, readAccount, rememberAccount, writeSyncEnabled } from '@
 import type { Sql } from '@/db/database';
 import { writeEntitlement } from '@/db/entitlements';
 import { eraseAllRows, eraseVehicle } from '@/db/logRows/erase';
-import { takeSafetyCopy } from '@/db/safetyCopy';
+import { removeSafetyCopy } from '@/db/safetyCopy';
 import { readSyncedVehicles } from '@/db/vehicleSync';
 import { freeEntitlement } from '@/domain/tier/entitlement';
 import type { Secrets } from '@/services/secrets/secrets';
@@ -31,7 +31,7 @@ async function detachFromAccount(sql: Sql, handover: Handover, newId: () => stri
     if (role === 'owner') await copyUnderNewIds(sql, vehicleId, newId);
     else await eraseVehicle(sql, vehicleId);
   }
-  await takeSafetyCopy(sql);
+  await removeSafetyCopy(sql);
   await forgetAccount(sql);
   await dropAccountTier(sql);
 }

@@ -2,6 +2,7 @@ import type { Sql } from '@/db/database';
 import { writeEdits } from '@/db/logRows/edit';
 import { eraseVehicle } from '@/db/logRows/erase';
 import { readLogbook } from '@/db/logRows/read';
+import { readSettings, writeSettings } from '@/db/settings';
 import { logEdit } from '@/services/log/editLogs';
 import { vehicleEdit } from '@/services/log/editVehicles';
 
@@ -12,6 +13,8 @@ export async function copyUnderNewIds(sql: Sql, vehicleId: string, newId: () => 
   if (!logbook) return;
 
   const copyId = newId();
+  const settings = await readSettings(sql);
+  if (settings?.editableVehicleId === vehicleId) await writeSettings(sql, { ...settings, editableVehicleId: copyId });
   await writeEdits(sql, [
     vehicleEdit(copyId, logbook.vehicle),
     ...logbook.history.entries.map(({ fillUp }) => logEdit('fillUp', { ...fillUp, id: newId(), vehicleId: copyId })),

@@ -1,9 +1,9 @@
 import { type Logbook, logbookOf } from '@/domain/log/logbook';
 import { aRecord, aVehicle, full, weekly } from '@test/builders';
-import { distanceKm, lastOdometerKm, trustedReadings } from '../odometer';
+import { drivenKm, lastOdometerKm, trustedReadings } from '../odometer';
 
 function distanceOf(logbook: Logbook): number {
-  return distanceKm(trustedReadings(logbook));
+  return drivenKm(trustedReadings(logbook));
 }
 
 it('counts the drive from the starting odometer to the first fill-up', () => {

@@ -34,6 +34,7 @@ it.each<[Partial<FillUpFormValues>, string]>([
   [{ totalCost: '-5' }, 'notAnAmount'],
   [{ odometer: '48210.55' }, 'notAnOdometer'],
   [{ odometer: '123456789' }, 'tooLarge'],
+  [{ clockTime: '0026-01-05T12:00' }, 'notAYear'],
   [{ notes: 'x'.repeat(2001) }, 'notesTooLong'],
   [{ tags: [...'abcdefghijklmnopqrstu'].join() }, 'tagsTooMany'],
 ])('refuses bad input at its field (%#)', (typed, message) => {

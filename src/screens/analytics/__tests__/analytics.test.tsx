@@ -84,6 +84,7 @@ describe('a car in km and dollars beside one in miles and euros', () => {
 
   it('has no US price line in euros', async () => {
     await openAllTime(garage);
+    expect(screen.getByText('Price against the US average')).toBeOnTheScreen();
 
     await choose('EUR');
 

@@ -40,6 +40,7 @@ describe('the owner', () => {
 
   it('removes a member, even after a lapse', async () => {
     await openSharing((await aFamily(server)).owner, 'lapsed');
+    expect(screen.getByText('People')).toBeOnTheScreen();
 
     await tapInTurn('Remove', 'Remove from the share');
 
@@ -58,6 +59,7 @@ describe('an invitee', () => {
 
   it('declines, and the invitation goes', async () => {
     await renderApp({ server, device: (await anInvitation(server)).member });
+    expect(await screen.findByText('owner invited you to Civic')).toBeOnTheScreen();
 
     await tap('Decline');
 

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { aFillUp, VEHICLE_ID } from '@test/builders';
+import { aFillUp, anotherVehicle, aVehicle, METRIC, VEHICLE_ID } from '@test/builders';
 import { OWNER_EMAIL } from '@test/device';
 import { enter, flip, letTimePass, logFillUp, openVehicle, tap, tapInTurn, waitUntilGone } from '@test/driver';
 import { fakeNetwork } from '@test/fakeNetwork';
@@ -124,6 +124,15 @@ it('keeps the driver’s vehicles on the device when the account is deleted', as
 
   expect(server.state.accounts).toEqual([]);
   expect(await stored.logbooks()).toMatchObject([{ history: { entries: [{}] } }]);
+});
+
+it('keeps the same vehicle editable once the account is deleted', async () => {
+  const van = anotherVehicle();
+  await renderSignedIn({ vehicles: [aVehicle(), van], settings: { ...METRIC, editableVehicleId: van.id } });
+
+  await tapInTurn('Delete account', 'Delete my account', 'Back', 'Back');
+
+  expect(screen.getByRole('button', { name: `Add fill-up to ${van.name}` })).toBeOnTheScreen();
 });
 
 it('restores a backup saved to the cloud', async () => {
