@@ -28,8 +28,9 @@ async function main() {
 
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   clearInterval(sweeper);
-  setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+  const grace = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
   await once(server.close(), 'close');
+  clearTimeout(grace);
   await pool.end();
   logger.info('stopped');
 }
