@@ -2,7 +2,7 @@ import { Children, type PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row } from './Stack';
 
-/** As many cells across as have room. Large text leaves room for fewer. */
+/** Two cells across where they have room, which large text may not leave. */
 export function Grid({ minWidth, children }: PropsWithChildren<{ minWidth: number }>) {
   const { fontScale } = useWindowDimensions();
   return (
@@ -16,5 +16,5 @@ export function Grid({ minWidth, children }: PropsWithChildren<{ minWidth: numbe
 
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
-  cell: { flexGrow: 1, flexShrink: 1 },
+  cell: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
 });

@@ -16,6 +16,7 @@ export const transfer = {
   recognised: 'Recognised as an export from {{app}}.',
   suggested: 'The columns are suggestions. Check them against the preview.',
   columns: 'Columns',
+  recordColumns: 'Columns of records',
   column: 'Column {{number}}',
   columnsUsed: '{{used}} of {{all}} used',
   leftOut: 'Left out',

@@ -31,7 +31,7 @@ export function ReportCards({ scope, compares }: { scope: Scope; compares: boole
   return (
     <>
       <TotalTiles {...scope} />
-      <Grid minWidth={340}>
+      <Grid minWidth={300}>
         <MonthlySpendCard {...scope} />
         <EconomyCard {...scope} />
         <CostPerDistanceCard {...scope} />

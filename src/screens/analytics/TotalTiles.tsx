@@ -36,12 +36,17 @@ export function TotalTiles({ inCurrency, currency, period, before }: Scope) {
     );
   }
 
+  // In pairs, so that no width leaves one tile on a line of its own.
   return (
-    <Grid minWidth={150}>
-      {tile('fuelCost', t('analytics.fuelSpend'), formatMoney(totals.fuelCost, currency))}
-      {tile('recordCost', t('analytics.otherCosts'), formatMoney(totals.recordCost, currency))}
-      {tile('distanceKm', t('analytics.distance'), formatDistance(totals.distanceKm || null, distanceUnit))}
-      {tile('liters', t('analytics.fuelBought'), formatVolume(totals.liters, volumeUnit, 0))}
+    <Grid minWidth={300}>
+      <Grid minWidth={140}>
+        {tile('fuelCost', t('analytics.fuelSpend'), formatMoney(totals.fuelCost, currency))}
+        {tile('recordCost', t('analytics.otherCosts'), formatMoney(totals.recordCost, currency))}
+      </Grid>
+      <Grid minWidth={140}>
+        {tile('distanceKm', t('analytics.distance'), formatDistance(totals.distanceKm || null, distanceUnit))}
+        {tile('liters', t('analytics.fuelBought'), formatVolume(totals.liters, volumeUnit, 0))}
+      </Grid>
     </Grid>
   );
 }

@@ -31,7 +31,7 @@ export function ColumnsRow({ table, onChange }: { table: SheetTable; onChange: (
     <>
       <MenuRow
         icon="columns"
-        label={t('transfer.columns')}
+        label={t(table.holds === 'records' ? 'transfer.recordColumns' : 'transfer.columns')}
         value={t('transfer.columnsUsed', { used: columns.filter(Boolean).length, all: columns.length })}
         onPress={() => setIsOpen(!isOpen)}
       />
