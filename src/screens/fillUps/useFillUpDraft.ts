@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRoute } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { fillUpsExcept, fuelHistory } from '@/domain/economy/fuelHistory';
@@ -45,7 +46,8 @@ export function useFillUpDraft({ vehicle, history, records }: Logbook, original:
     form.setValues(values, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
   }
 
-  useEffect(() => useReviewedScan.subscribe(({ values }) => fill(values)));
+  const { key } = useRoute();
+  useEffect(() => useReviewedScan.subscribe(({ editorKey, values }) => editorKey === key && fill(values)));
 
   return { vehicle, original, others, schema, form, control: form.control, toFillUp, readingsAt, fill };
 }

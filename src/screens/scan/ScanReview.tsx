@@ -40,7 +40,8 @@ function ReviewForm({ imageUri, fields, onRetake }: { imageUri: string; fields: 
   const hasFigures = fields.quantity ?? fields.totalCost ?? fields.pricePerUnit;
 
   function handOver(values: ScanFormValues) {
-    useReviewedScan.setState({ values: scannedIntoEditor(values) });
+    const editorKey = navigation.getState()?.routes.findLast(({ name }) => name === 'FillUpEditor')?.key;
+    useReviewedScan.setState({ editorKey, values: scannedIntoEditor(values) });
     navigation.goBack();
   }
 

@@ -11,6 +11,7 @@ import {
 } from '@/domain/import/plan';
 import { importableInto, isSameVehicle } from '@/domain/import/targets';
 import type { OnProgress } from '@/domain/log/batches';
+import { isEmpty } from '@/domain/log/logbook';
 import { Refusal } from '@/domain/log/refusal';
 import type { PickedFile } from '@/services/files/files';
 import { LIMITS } from '@contract/limits';
@@ -58,8 +59,12 @@ export async function commitImport(sql: Sql, plan: ImportPlan, onProgress?: OnPr
 }
 
 export async function undoImport(sql: Sql, plan: ImportPlan): Promise<void> {
-  await writeEdits(sql, [
-    ...plan.vehicles.filter(changesVehicle).map(({ id, before }) => vehicleEdit(id, before)),
-    ...logEdits(plan).map((edit) => ({ ...edit, data: null })),
-  ]);
+  const deletions = logEdits(plan).map((edit) => ({ ...edit, data: null }));
+  await writeEdits(sql, deletions);
+
+  for (const { id, before } of plan.vehicles.filter(changesVehicle)) {
+    const left = await readLogbook(sql, id);
+    // A vehicle that the import made stays if anything has been logged on it since.
+    if (left && (before || isEmpty(left))) await writeEdits(sql, [vehicleEdit(id, before)]);
+  }
 }

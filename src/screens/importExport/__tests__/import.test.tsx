@@ -40,6 +40,16 @@ it('imports into a new vehicle on the free tier too', async () => {
   expect(await stored.vehicles()).toMatchObject([{ name: 'Civic' }, { name: 'Imported vehicle' }]);
 });
 
+it('takes a new vehicle back on Undo too', async () => {
+  const { stored } = await openPreview(SHEET);
+  await tap('Import into: Civic');
+  await choose('A new vehicle');
+
+  await tapInTurn('Import', 'Undo import');
+
+  expect(await stored.vehicles()).toMatchObject([{ name: 'Civic' }]);
+});
+
 it('waits for an answer about ambiguous dates', async () => {
   const { stored } = await openPreview(csv('Date,Liters', '03/04/2024,40'));
 
