@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Database } from '@/db/database';
 import type { FileChoices } from '@/domain/csv/sheet';
+import { fillUpsOf } from '@/domain/economy/fuelHistory';
 import { commitImport, previewImport, readCsvFiles } from '@/services/log/importLogs';
 import { METRIC } from './builders';
 import { aPickedFile } from './fakeFiles';
@@ -30,7 +31,7 @@ export async function imported(text: string | Uint8Array, choices?: FileChoices)
     app: sheets[0]?.layout.app,
     questions: sheets[0]?.questions,
     vehicles: logbooks.map(({ vehicle }) => vehicle),
-    fillUps: logbooks.flatMap(({ history }) => history.entries.map(({ fillUp }) => fillUp)),
+    fillUps: logbooks.flatMap(({ history }) => fillUpsOf(history)),
     records: logbooks.flatMap(({ records }) => records),
   };
 }

@@ -1,11 +1,9 @@
 import { acceptShare, removeParticipant, sendInvite } from '@/api/shares';
 import { pullRows } from '@/api/sync';
-import { readArchive } from '@/domain/backup/archive';
-import { createBackup, restoreBackup } from '@/services/backup/backup';
 import { deleteLog } from '@/services/log/editLogs';
 import { addVehicle, changeVehicle, deleteVehicle } from '@/services/log/editVehicles';
 import { INVITED_ROLES } from '@contract/roles';
-import { aFillUp, aVehicle, METRIC } from '../builders';
+import { aFillUp, aVehicle } from '../builders';
 import { type Device, MEMBER_EMAIL, OWNER_EMAIL } from '../device';
 import type { SimulatedDevice, World } from './world';
 
@@ -43,11 +41,10 @@ const deleteFillUp: Action = async (device, world) => {
 };
 
 const backUp: Action = async (device) => {
-  device.backup = readArchive(await device.database.read((sql) => createBackup(sql, METRIC)));
+  device.backup = await device.backUp();
 };
 
-const restore: Action = async ({ database, backup }) =>
-  backup && database.write((sql) => restoreBackup(sql, backup, METRIC));
+const restore: Action = async (device) => device.backup && device.restore(device.backup);
 
 const inviteTheOther: Action = async ({ http, stored, account }, { pick }) => {
   const vehicle = pick(await stored.vehicles());

@@ -48,12 +48,19 @@ it('signs in over SMTP, through two processes that start together on an empty da
   expect(status).toBe(200);
 });
 
-it('reports its health, then exits cleanly on SIGTERM', async () => {
+it('reports its health', async () => {
   const server = await start();
 
-  const { status } = await callerWith(server).http.get('/health');
+  const { status } = await callerWith(server).http.get('/health').finally(server.stop);
 
-  expect([status, await server.stop()]).toEqual([200, 0]);
+  expect(status).toBe(200);
+});
+
+it('exits cleanly on SIGTERM with a connection still open', async () => {
+  const server = await start();
+  await callerWith(server).http.get('/health');
+
+  expect(await server.stop()).toBe(0);
 });
 
 it('names a missing setting', () => {

@@ -22,8 +22,7 @@ interface SwitchRowProps extends Wording {
 /** The whole row is the control, since a switch alone is smaller than a thumb. */
 export function SwitchRow({ label, detail, detailColor = 'muted', isOn, onChange }: SwitchRowProps) {
   const { palette } = useTheme();
-  // These two exist on desktop only.
-  const inert = { inert: true };
+  // This prop exists on desktop only.
   const thumbWhileOn = { activeThumbColor: palette.onBanner };
 
   return (
@@ -36,7 +35,7 @@ export function SwitchRow({ label, detail, detailColor = 'muted', isOn, onChange
       style={styles.row}
     >
       <TitleAndDetail title={label} detail={detail} detailColor={detailColor} />
-      <View aria-hidden {...inert} style={styles.picture}>
+      <View aria-hidden inert style={styles.picture}>
         <Switch
           value={isOn}
           trackColor={{ true: palette.accent, false: palette.outline }}

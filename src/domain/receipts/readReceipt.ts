@@ -94,7 +94,8 @@ function wordsOf(text: string): string {
 
 function stationIn(rows: string[]): Guess | undefined {
   for (const [index, row] of rows.entries()) {
-    const brand = BRANDS.find((name) => wordsOf(row).includes(wordsOf(name)));
+    const words = wordsOf(row);
+    const brand = BRANDS.find((name) => words.includes(wordsOf(name)));
     if (brand) return { value: brand, confidence: index < 3 ? 0.8 : 0.5 };
   }
   const heading = rows.slice(0, 3).find((row) => /[a-z]{4}/i.test(row) && !/^\d/.test(row) && !NOT_A_NAME.test(row));

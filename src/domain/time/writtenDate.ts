@@ -44,12 +44,12 @@ function fromOneNumber(digits: string): string | null {
   return /^[2-5]\d{4}$/.test(digits) ? addToDay(SPREADSHEET_DAY_ZERO, Number(digits), 'day') : null;
 }
 
-/** Reads a day however it is spelt. `order` decides only what the text itself leaves open. */
 /** Where fuel is sold in US gallons, the month comes first. */
 export function usualDateOrder(volumeUnit: VolumeUnit | null | undefined): DateOrder {
   return volumeUnit === 'gal' ? 'mdy' : 'dmy';
 }
 
+/** Reads a day however it is spelt. `order` decides only what the text itself leaves open. */
 export function readDay(text: string, order: DateOrder): string | null {
   const date = fold(text).replace(TIME, ' ');
   const numbers = date.match(/\d+/g) ?? [];

@@ -2,15 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { BarList } from '@/components/charts/BarList';
 import { Figure } from '@/components/Figure';
 import { Section } from '@/components/Section';
-import { costPerKm, runningCost, totalsIn } from '@/domain/analytics/totals';
+import { costPerKm, runningCost, type Totals } from '@/domain/analytics/totals';
 import { formatCostPerDistance, formatDistance, formatMoney } from '@/i18n/format';
 import type { Scope } from './scope';
 import { useDistanceUnit } from './useDistanceUnit';
 
-export function CostPerDistanceCard({ inCurrency, currency, period }: Scope) {
+export function CostPerDistanceCard({ inCurrency, currency, totals }: Scope & { totals: Totals }) {
   const { t } = useTranslation();
   const unit = useDistanceUnit(inCurrency);
-  const totals = totalsIn(inCurrency, period);
   const { fuelCost, recordCost, distanceKm } = totals;
   const perDistance = (cost: number) => formatCostPerDistance(costPerKm(cost, totals), currency, unit);
   const working = t('analytics.working', {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Grid } from '@/components/Grid';
 import { PaidPrompt } from '@/components/PaidPrompt';
+import { totalsIn } from '@/domain/analytics/totals';
 import { usePlan } from '@/hooks/usePlan';
 import { AnomaliesCard } from './AnomaliesCard';
 import { ComparisonCard } from './ComparisonCard';
@@ -24,17 +25,18 @@ const PAID_CARDS = [
 export function ReportCards({ scope, compares }: { scope: Scope; compares: boolean }) {
   const { t } = useTranslation();
   const { isPaid } = usePlan();
+  const totals = totalsIn(scope.inCurrency, scope.period);
   const paidCards = PAID_CARDS.filter(
     ({ Content }) => (Content !== ComparisonCard || compares) && (Content !== PricesCard || scope.currency === 'USD'),
   );
 
   return (
     <>
-      <TotalTiles {...scope} />
+      <TotalTiles {...scope} totals={totals} />
       <Grid minWidth={300}>
         <MonthlySpendCard {...scope} />
         <EconomyCard {...scope} />
-        <CostPerDistanceCard {...scope} />
+        <CostPerDistanceCard {...scope} totals={totals} />
         {paidCards.map(({ Content, title, pitch }) =>
           isPaid ? (
             <Content key={title} {...scope} />

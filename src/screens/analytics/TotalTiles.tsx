@@ -11,11 +11,10 @@ import { SPACE } from '@/theme/scale';
 import type { Scope } from './scope';
 import { useDistanceUnit } from './useDistanceUnit';
 
-export function TotalTiles({ inCurrency, currency, period, before }: Scope) {
+export function TotalTiles({ inCurrency, currency, before, totals }: Scope & { totals: Totals }) {
   const { t } = useTranslation();
   const { volumeUnit } = useSettings();
   const distanceUnit = useDistanceUnit(inCurrency);
-  const totals = totalsIn(inCurrency, period);
   const earlier = before && totalsIn(inCurrency, before);
 
   function describeChange(change: number): string {

@@ -17,14 +17,12 @@ export function CreateSection() {
   const create = useCreateBackup();
 
   async function saveToCloud() {
-    if (
-      !(await askToConfirm({
-        title: t('backup.toCloudTitle'),
-        message: t('backup.toCloudDetail'),
-        confirmLabel: t('backup.toCloudConfirm'),
-      }))
-    )
-      return;
+    const question = {
+      title: t('backup.toCloudTitle'),
+      message: t('backup.toCloudDetail'),
+      confirmLabel: t('backup.toCloudConfirm'),
+    };
+    if (!(await askToConfirm(question))) return;
     await create.mutateAsync('cloud');
     showToast(t('backup.inCloud'));
   }

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
@@ -17,9 +16,7 @@ export function ShareHistory({ logbook }: { logbook: Logbook }) {
   const { economyUnit } = useSettings();
   const [withCosts, setWithCosts] = useState(false);
   const name = fileName([logbook.vehicle.name, t('ownership.history')], 'pdf');
-  const share = useMutation({
-    mutationFn: () => files.sharePdf(name, historyHtml(logbook, { withCosts, economyUnit })),
-  });
+  const share = () => files.sharePdf(name, historyHtml(logbook, { withCosts, economyUnit }));
 
   return (
     <Section title={t('ownership.history')}>
@@ -30,7 +27,7 @@ export function ShareHistory({ logbook }: { logbook: Logbook }) {
         isOn={withCosts}
         onChange={setWithCosts}
       />
-      <Button icon="file-pdf" label={t('ownership.share')} isBusy={share.isPending} onPress={share.mutateAsync} />
+      <Button icon="file-pdf" label={t('ownership.share')} onPress={share} />
     </Section>
   );
 }

@@ -30,13 +30,17 @@ it('counts a step in the period in which it ends', () => {
   expect(totalsIn([logbook], { from: '2024-01-08', to: '2024-01-08' }).distanceKm).toBe(500);
 });
 
-it('keeps a late fill-up in its own month, and a month without fuel as a zero', () => {
+describe('monthly spend', () => {
   const logbook = logbookOf(aVehicle(), [aFillUp({ at: '2024-01-31T21:30:00-06:00' })], []);
+  const [january, ...later] = monthlySpend([logbook], { from: '2024-01-01', to: '2024-02-29' });
 
-  expect(monthlySpend([logbook], { from: '2024-01-01', to: '2024-02-29' })).toMatchObject([
-    { fuelCost: 6000 },
-    { fuelCost: 0 },
-  ]);
+  it('keeps a late fill-up in its own month', () => {
+    expect(january).toMatchObject({ fuelCost: 6000 });
+  });
+
+  it('has a zero for a month without fuel', () => {
+    expect(later).toMatchObject([{ fuelCost: 0 }]);
+  });
 });
 
 it('compares three months so far with the same stretch of the three before', () => {
